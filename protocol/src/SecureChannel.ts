@@ -1,0 +1,56 @@
+import { Decoder, Encoder } from '@msgpack/msgpack';
+import { utf8ToBytes } from '@noble/hashes/utils.js';
+import type { z } from 'zod';
+
+import type { HandshakeResult } from './noise/handshake';
+
+/** The payload schema of each event in one direction. */
+export type EventSchemas = Record<string, z.ZodType>;
+
+export type EventName<Schemas extends EventSchemas> = keyof Schemas & string;
+
+/** A union of `{ event, payload }` that narrows on `event`. */
+export type ChannelMessage<Schemas extends EventSchemas> = {
+  [Event in EventName<Schemas>]: { event: Event; payload: z.output<Schemas[Event]> };
+}[EventName<Schemas>];
+
+/**
+ * Encrypts and decrypts the events of one connection. Nonces are sequential: send every encrypted
+ * message, in order, and close the connection when `decryptMessage` throws.
+ */
+export class SecureChannel<Outbound extends EventSchemas, Inbound extends EventSchemas> {
+  private readonly encoder = new Encoder({ ignoreUndefined: true });
+  private readonly decoder = new Decoder();
+
+  constructor(
+    private readonly handshake: HandshakeResult,
+    private readonly inboundSchemas: Inbound,
+  ) {}
+
+  encryptMessage<Event extends EventName<Outbound>>(
+    event: Event,
+    payload: z.output<Outbound[Event]>,
+  ): Uint8Array {
+    const plaintext = this.encoder.encodeSharedRef(payload);
+    return this.handshake.sendCipher.encrypt(utf8ToBytes(event), plaintext);
+  }
+
+  /** `data` is the event's argument as Socket.IO delivers it. */
+  decryptMessage(event: string, data: unknown): ChannelMessage<Inbound> {
+    const schema = Object.hasOwn(this.inboundSchemas, event) ? this.inboundSchemas[event] : null;
+    if (!schema) throw new Error(`event ${JSON.stringify(event)} has no schema`);
+    const plaintext = this.handshake.receiveCipher.decrypt(
+      utf8ToBytes(event),
+      parseBinaryArgument(data),
+    );
+    const payload = schema.parse(this.decoder.decode(plaintext));
+    return { event, payload } as ChannelMessage<Inbound>;
+  }
+}
+
+/** Socket.IO delivers binary data as a Buffer in Node and as an ArrayBuffer elsewhere. */
+export function parseBinaryArgument(data: unknown): Uint8Array {
+  if (data instanceof Uint8Array) return data;
+  if (data instanceof ArrayBuffer) return new Uint8Array(data);
+  throw new TypeError(`expected binary data, received ${typeof data}`);
+}

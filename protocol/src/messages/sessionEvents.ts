@@ -1,0 +1,46 @@
+import { emptyPayloadSchema } from './fields';
+import {
+  gestureMessageSchema,
+  keyMessageSchema,
+  penMessageSchema,
+  textMessageSchema,
+} from './input';
+import {
+  companionStatusSchema,
+  pingMessageSchema,
+  sessionEndMessageSchema,
+  sessionStartMessageSchema,
+} from './session';
+import {
+  activeSourceSchema,
+  setSourceMessageSchema,
+  sourceClosedMessageSchema,
+  sourceListSchema,
+} from './sources';
+import { frameAckMessageSchema, frameMessageSchema, viewportSchema } from './stream';
+
+/** Encrypted session events from the app. */
+export const appSessionEvents = {
+  'session:start': sessionStartMessageSchema,
+  'session:end': sessionEndMessageSchema,
+  pen: penMessageSchema,
+  gesture: gestureMessageSchema,
+  key: keyMessageSchema,
+  text: textMessageSchema,
+  'sources:get': emptyPayloadSchema,
+  'source:set': setSourceMessageSchema,
+  'viewport:set': viewportSchema,
+  'frame:ack': frameAckMessageSchema,
+  ping: pingMessageSchema,
+};
+
+/** Encrypted session events from the companion. */
+export const companionSessionEvents = {
+  'session:end': sessionEndMessageSchema,
+  sources: sourceListSchema,
+  'source:changed': activeSourceSchema,
+  'source:closed': sourceClosedMessageSchema,
+  frame: frameMessageSchema,
+  'companion:status': companionStatusSchema,
+  pong: pingMessageSchema,
+};
