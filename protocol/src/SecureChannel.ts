@@ -35,22 +35,11 @@ export class SecureChannel<Outbound extends EventSchemas, Inbound extends EventS
     return this.handshake.sendCipher.encrypt(utf8ToBytes(event), plaintext);
   }
 
-  /** `data` is the event's argument as Socket.IO delivers it. */
-  decryptMessage(event: string, data: unknown): ChannelMessage<Inbound> {
+  decryptMessage(event: string, ciphertext: Uint8Array): ChannelMessage<Inbound> {
     const schema = Object.hasOwn(this.inboundSchemas, event) ? this.inboundSchemas[event] : null;
     if (!schema) throw new Error(`event ${JSON.stringify(event)} has no schema`);
-    const plaintext = this.handshake.receiveCipher.decrypt(
-      utf8ToBytes(event),
-      parseBinaryArgument(data),
-    );
+    const plaintext = this.handshake.receiveCipher.decrypt(utf8ToBytes(event), ciphertext);
     const payload = schema.parse(this.decoder.decode(plaintext));
     return { event, payload } as ChannelMessage<Inbound>;
   }
-}
-
-/** Socket.IO delivers binary data as a Buffer in Node and as an ArrayBuffer elsewhere. */
-export function parseBinaryArgument(data: unknown): Uint8Array {
-  if (data instanceof Uint8Array) return data;
-  if (data instanceof ArrayBuffer) return new Uint8Array(data);
-  throw new TypeError(`expected binary data, received ${typeof data}`);
 }

@@ -1,8 +1,10 @@
+export * from './Connection';
 export * from './constants';
 export * from './cryptoProvider';
 export * from './geometry';
 export * from './hostInfo';
 export * from './keyCodes';
+export * from './LinkTimer';
 export * from './messages/connection';
 export * from './messages/input';
 export * from './messages/pairing';
@@ -14,3 +16,4 @@ export * from './nodeCryptoProvider';
 export * from './pairingHandshake';
 export * from './SecureChannel';
 export * from './sessionHandshake';
+export * from './singleFrameParser';

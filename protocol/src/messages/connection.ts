@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-/** Socket.IO's `auth` value. The companion checks `protocolVersion` before the other fields. */
+/** Socket.IO's `auth` value. Every protocol version has `hostId` and `protocolVersion`. */
 export const connectionAuthSchema = z.discriminatedUnion('purpose', [
   z.object({ purpose: z.literal('pairing'), protocolVersion: z.int(), hostId: z.uuid() }),
   z.object({
@@ -17,8 +17,8 @@ export type PairingAuth = Extract<ConnectionAuth, { purpose: 'pairing' }>;
 export type SessionAuth = Extract<ConnectionAuth, { purpose: 'session' }>;
 
 /**
- * Why the companion closes a connection: the `data` of `connect_error`, or the payload of a
- * plaintext `refused` event. It is not authenticated, so it never deletes a saved key.
+ * The payload of the plaintext `refused` event: why the companion closes a connection. It is not
+ * authenticated, so it never deletes a saved key.
  */
 export const refusalSchema = z.object({
   reason: z.enum([
@@ -33,5 +33,8 @@ export const refusalSchema = z.object({
     'handshakeTimeout',
     'invalidMessage',
   ]),
+  /** For `invalidMessage`: the field that failed validation, such as `samples`. */
+  field: z.string().optional(),
 });
-export type RefusalReason = z.infer<typeof refusalSchema>['reason'];
+export type Refusal = z.infer<typeof refusalSchema>;
+export type RefusalReason = Refusal['reason'];

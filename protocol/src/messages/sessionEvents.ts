@@ -1,3 +1,4 @@
+import type { ChannelMessage } from '../SecureChannel';
 import { emptyPayloadSchema } from './fields';
 import {
   gestureMessageSchema,
@@ -33,6 +34,7 @@ export const appSessionEvents = {
   'frame:ack': frameAckMessageSchema,
   ping: pingMessageSchema,
 };
+export type AppSessionMessage = ChannelMessage<typeof appSessionEvents>;
 
 /** Encrypted session events from the companion. */
 export const companionSessionEvents = {
@@ -44,3 +46,4 @@ export const companionSessionEvents = {
   'companion:status': companionStatusSchema,
   pong: pingMessageSchema,
 };
+export type CompanionSessionMessage = ChannelMessage<typeof companionSessionEvents>;

@@ -1,0 +1,104 @@
+import type {
+  appSessionEvents,
+  CompanionSessionMessage,
+  FrameMessage,
+  SendMessage,
+  SourceList,
+} from '@nibwire/protocol';
+
+import type { ComputerAddress } from '@/domain/address';
+
+import type { CompanionConnection } from './CompanionConnection';
+import type { AcceptedConnection } from './ConnectionRace';
+import { Heartbeat } from './Heartbeat';
+import type { FrameSink } from './types';
+
+/** The messages that change the session's state. The link handles the others itself. */
+export type StateMessage = Exclude<
+  CompanionSessionMessage,
+  { event: 'frame' | 'pong' | 'sources' }
+>;
+
+export interface LinkListener {
+  getFrameSink: () => FrameSink | null;
+  onStateMessage: (message: StateMessage) => void;
+  onPong: (delayMs: number | null) => void;
+  /** The listener must then call `close`. */
+  onLost: () => void;
+}
+
+interface SourceListRequest {
+  resolve: (sources: SourceList) => void;
+  reject: (error: Error) => void;
+}
+
+/** One accepted connection of a session, with everything that ends when it does. */
+export class SessionLink {
+  readonly address: ComputerAddress;
+  readonly sendMessage: SendMessage<typeof appSessionEvents>;
+  private readonly connection: CompanionConnection;
+  readonly heartbeat: Heartbeat;
+  private readonly sourceListRequests: SourceListRequest[] = [];
+  private readonly unacknowledgedFrameIds: number[] = [];
+
+  constructor(
+    { connection, channel }: AcceptedConnection,
+    private readonly listener: LinkListener,
+  ) {
+    this.address = connection.address;
+    this.connection = connection;
+    this.sendMessage = connection.bindChannel(channel, (message) => this.handleMessage(message));
+    this.heartbeat = new Heartbeat(
+      (timestamp) => this.sendMessage('ping', { timestamp }),
+      () => connection.closeWithFailure('unreachable'),
+    );
+    connection.onFailure = listener.onLost;
+  }
+
+  listSources(): Promise<SourceList> {
+    return new Promise((resolve, reject) => {
+      this.sourceListRequests.push({ resolve, reject });
+      this.sendMessage('sources:get', {});
+    });
+  }
+
+  close(): void {
+    this.heartbeat.stop();
+    this.connection.close();
+    for (const { reject } of this.sourceListRequests.splice(0)) {
+      reject(new Error('the connection closed before the answer to sources:get'));
+    }
+  }
+
+  private handleMessage(message: CompanionSessionMessage): void {
+    this.heartbeat.recordMessage();
+    switch (message.event) {
+      case 'frame':
+        return this.handleFrame(message.payload);
+      case 'pong':
+        this.heartbeat.recordPong(message.payload.timestamp);
+        return this.listener.onPong(this.heartbeat.getDelayMs());
+      case 'sources':
+        return this.sourceListRequests.shift()?.resolve(message.payload);
+      default:
+        return this.listener.onStateMessage(message);
+    }
+  }
+
+  private handleFrame(message: FrameMessage): void {
+    this.unacknowledgedFrameIds.push(message.frameId);
+    const sink = this.listener.getFrameSink();
+    if (!sink) return this.acknowledgeOldestFrame();
+    sink.handleFrameMessage(message).then(
+      () => this.acknowledgeOldestFrame(),
+      // The picture now lacks a rectangle. Reconnecting brings a full frame.
+      () => this.connection.closeWithFailure('invalidMessage'),
+    );
+  }
+
+  /** Acknowledgements stay in order even when the sink is replaced while it decodes. */
+  private acknowledgeOldestFrame(): void {
+    const frameId = this.unacknowledgedFrameIds.shift();
+    if (frameId !== undefined) this.sendMessage('frame:ack', { frameId });
+  }
+}
