@@ -19,7 +19,7 @@ export const MotionAction = {
   SAMSUNG_CANCEL: 214,
 } as const;
 
-export const ToolType = { FINGER: 1, STYLUS: 2, MOUSE: 3, ERASER: 4, PALM: 5 } as const;
+export const ToolType = { FINGER: 1, STYLUS: 2, MOUSE: 3, ERASER: 4 } as const;
 
 export const MotionButton = {
   SECONDARY: 2,

@@ -1,4 +1,5 @@
 import type { GestureMessage, KeyCode, PenSample, Point, Rectangle } from '@nibwire/protocol';
+import type { Emitter } from 'nanoevents';
 
 import type { PressureSettings } from '@/domain/pressure';
 
@@ -108,4 +109,9 @@ export interface PointerInputEvents {
   firstStylusContact: () => void;
   /** A finger keeps trying to draw while palm rejection is on and no stylus was seen. */
   fingerIgnored: () => void;
+}
+
+/** What `PointerInput` shares with its parts. */
+export interface InputContext extends PointerInputOptions {
+  emitter: Emitter<PointerInputEvents>;
 }
