@@ -1,0 +1,4 @@
+import { createPlatform } from './platform/selectPlatform';
+import { runDesktopApp } from './runDesktopApp';
+
+void runDesktopApp({ createPlatform, additionalOrigins: [] });
