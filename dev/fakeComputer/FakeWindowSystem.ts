@@ -10,7 +10,7 @@ import type {
 import { DOCUMENT_WINDOW, FAKE_DISPLAY, PAINT_WINDOW } from './layout';
 
 export class FakeWindowSystem implements WindowSystem {
-  readonly events = createNanoEvents<{ windowsChange: (windows: DesktopWindow[]) => void }>();
+  readonly events = createNanoEvents<{ windowsChange: () => void }>();
   /** The argument of each `raiseWindow` call. */
   readonly raisedWindowIds: string[] = [];
   private displays = [FAKE_DISPLAY];
@@ -40,8 +40,13 @@ export class FakeWindowSystem implements WindowSystem {
 
   getForegroundApplication(): ForegroundApplication | null {
     if (this.foregroundApplication) return this.foregroundApplication;
-    const frontWindow = this.windows.find(({ isMinimized }) => !isMinimized);
+    const [frontWindow] = this.listVisibleWindows();
     return frontWindow ? { name: frontWindow.applicationName, isElevated: false } : null;
+  }
+
+  /** Front to back. Not affected by `setListingError`. */
+  listVisibleWindows(): DesktopWindow[] {
+    return this.windows.filter(({ isMinimized }) => !isMinimized);
   }
 
   setDisplays(displays: Display[]): void {
@@ -90,6 +95,6 @@ export class FakeWindowSystem implements WindowSystem {
 
   private setWindows(windows: DesktopWindow[]): void {
     this.windows = windows;
-    this.events.emit('windowsChange', windows);
+    this.events.emit('windowsChange');
   }
 }

@@ -1,0 +1,67 @@
+import type { SKRSContext2D } from '@napi-rs/canvas';
+import {
+  intersectRectangles,
+  type Point,
+  type Rectangle,
+  uniteRectangles,
+} from '@nibwire/protocol';
+
+import { createSquare } from './geometry';
+
+interface Segment {
+  start: Point;
+  end: Point;
+  lineWidth: number;
+  bounds: Rectangle;
+}
+
+interface Stroke {
+  color: string;
+  segments: Segment[];
+}
+
+/** Strokes of varying width, with an undo history. */
+export class InkLayer {
+  private readonly strokes: Stroke[] = [];
+  private undoneStrokes: Stroke[] = [];
+  private openSegments: Segment[] = [];
+
+  beginStroke(color: string): void {
+    this.openSegments = [];
+    this.undoneStrokes = [];
+    this.strokes.push({ color, segments: this.openSegments });
+  }
+
+  /** Returns the bounds of the added segment. */
+  extendStroke(end: Point, lineWidth: number): Rectangle {
+    const start = this.openSegments.at(-1)?.end ?? end;
+    // Antialiasing adds up to 1 px.
+    const radius = lineWidth / 2 + 1;
+    const bounds = uniteRectangles(createSquare(start, radius), createSquare(end, radius));
+    this.openSegments.push({ start, end, lineWidth, bounds });
+    return bounds;
+  }
+
+  undoStroke(): void {
+    this.undoneStrokes.push(...this.strokes.splice(-1));
+  }
+
+  redoStroke(): void {
+    this.strokes.push(...this.undoneStrokes.splice(-1));
+  }
+
+  drawStrokes(context: SKRSContext2D, region: Rectangle): void {
+    context.lineCap = 'round';
+    for (const { color, segments } of this.strokes) {
+      context.strokeStyle = color;
+      for (const { start, end, lineWidth, bounds } of segments) {
+        if (!intersectRectangles(bounds, region)) continue;
+        context.lineWidth = lineWidth;
+        context.beginPath();
+        context.moveTo(start.x, start.y);
+        context.lineTo(end.x, end.y);
+        context.stroke();
+      }
+    }
+  }
+}
