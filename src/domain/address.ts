@@ -1,12 +1,15 @@
-export type Link = 'wifi' | 'usb';
-export type PreferredLink = 'auto' | Link;
+import { z } from 'zod';
 
-export interface ComputerAddress {
+export const computerAddressSchema = z.object({
   /** A host name or an IP address; IPv6 without brackets. */
-  host: string;
-  port: number;
-  link: Link;
-}
+  host: z.string(),
+  port: z.int(),
+  link: z.enum(['wifi', 'usb']),
+});
+export type ComputerAddress = z.infer<typeof computerAddressSchema>;
+
+export type Link = ComputerAddress['link'];
+export type PreferredLink = 'auto' | Link;
 
 export function formatAddress({ host, port }: ComputerAddress): string {
   return host.includes(':') ? `[${host}]:${port}` : `${host}:${port}`;

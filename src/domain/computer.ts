@@ -1,0 +1,31 @@
+import { hostOsSchema, sourceRefSchema } from '@nibwire/protocol';
+import { z } from 'zod';
+
+import { computerAddressSchema } from './address';
+
+const toolbarPositionSchema = z.object({
+  edge: z.enum(['left', 'right', 'top', 'bottom']),
+  /** 0 is the start of the edge and 1 its end. */
+  offset: z.number().min(0).max(1),
+  folded: z.boolean(),
+});
+export type ToolbarPosition = z.infer<typeof toolbarPositionSchema>;
+
+export const computerSchema = z.object({
+  id: z.string(),
+  hostId: z.string(),
+  /** The id that the companion gave this device. */
+  deviceId: z.string(),
+  name: z.string(),
+  os: hostOsSchema,
+  /** The name of the pair key's entry in secure storage. */
+  pairKeyId: z.string(),
+  /** The most recently used first. */
+  addresses: z.array(computerAddressSchema),
+  lastSource: sourceRefSchema.nullable(),
+  /** ISO 8601. */
+  lastUsedAt: z.string(),
+  /** null until the user moves or folds the toolbar: its default depends on the screen. */
+  toolbarPosition: toolbarPositionSchema.nullable(),
+});
+export type Computer = z.infer<typeof computerSchema>;

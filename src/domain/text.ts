@@ -1,0 +1,17 @@
+/** Trims `text`, collapses its inner white space and composes its accents. */
+export function normalizeText(text: string): string {
+  return text.normalize('NFC').trim().replace(/\s+/g, ' ');
+}
+
+/** Counts the code points of the normalised text, so that a surrogate pair is one character. */
+export function countCharacters(text: string): number {
+  return Array.from(normalizeText(text)).length;
+}
+
+export type LengthError = 'empty' | 'tooLong';
+
+export function validateLength(text: string, maxLength: number): LengthError | null {
+  const characterCount = countCharacters(text);
+  if (characterCount === 0) return 'empty';
+  return characterCount > maxLength ? 'tooLong' : null;
+}
