@@ -1,5 +1,5 @@
 import type { SKRSContext2D } from '@napi-rs/canvas';
-import type { Point, Rectangle } from '@nibwire/protocol';
+import { type Point, type Rectangle, uniteRectangles } from '@nibwire/protocol';
 
 import { PAINT_WINDOW } from '../layout';
 import { drawIcon, drawText, fillCircle, fillRectangle } from './drawing';
