@@ -1,0 +1,11 @@
+const path = require('node:path');
+
+const { getDefaultConfig } = require('expo/metro-config');
+const { withNativeWind } = require('nativewind/metro');
+
+const config = getDefaultConfig(__dirname);
+config.watchFolders = [path.dirname(__dirname)];
+// SQLite and Skia are WebAssembly in the browser.
+config.resolver.assetExts.push('wasm');
+
+module.exports = withNativeWind(config, { input: '../src/theme/global.css' });

@@ -1,0 +1,35 @@
+import { randomUUID } from 'expo-crypto';
+import { openDatabaseAsync } from 'expo-sqlite';
+import type { ReactNode } from 'react';
+
+import { AppRoot } from '@/AppRoot';
+import type { AppServices } from '@/services/AppServices';
+
+import {
+  browserCrypto,
+  browserLifecycle,
+  createFakeNetworkMonitor,
+  fakeSecureStorage,
+} from './browserServices';
+import { createFakeDiscovery } from './createFakeDiscovery';
+import { createPreviewGraphics } from './graphics';
+import { PreviewPointerView } from './PointerView';
+
+const scenario = new URLSearchParams(location.search).get('scenario');
+
+const services: AppServices = {
+  deviceName: 'Browser preview',
+  createId: randomUUID,
+  openDatabase: () => openDatabaseAsync('nibwire.db'),
+  secureStorage: fakeSecureStorage,
+  crypto: browserCrypto,
+  discovery: createFakeDiscovery(scenario),
+  network: createFakeNetworkMonitor(scenario),
+  lifecycle: browserLifecycle,
+  graphics: createPreviewGraphics(),
+  PointerView: PreviewPointerView,
+};
+
+export function PreviewApp(): ReactNode {
+  return <AppRoot services={services} />;
+}

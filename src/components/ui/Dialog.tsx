@@ -1,0 +1,71 @@
+import type { ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useOverlayTransition } from '@/hooks/useOverlayTransition';
+import { useWindowClass } from '@/hooks/useWindowClass';
+
+import { Overlay } from './Overlay';
+import { Text } from './Text';
+
+export interface DialogProps {
+  isVisible: boolean;
+  title: string;
+  message?: string;
+  onClose: () => void;
+  /** Called after the exit animation. */
+  onHidden?: () => void;
+  /** Fields and buttons. */
+  children: ReactNode;
+}
+
+export function Dialog({
+  isVisible,
+  title,
+  message,
+  onClose,
+  onHidden,
+  children,
+}: DialogProps): ReactNode {
+  const insets = useSafeAreaInsets();
+  const { isWide } = useWindowClass();
+  const transition = useOverlayTransition(isVisible, onHidden);
+  const { progress } = transition;
+  const fadeStyle = useAnimatedStyle(() => ({
+    opacity: progress.get(),
+    transform: [{ scale: 0.95 + 0.05 * progress.get() }],
+  }));
+
+  return (
+    <Overlay label={title} transition={transition} onClose={onClose}>
+      <View
+        pointerEvents="box-none"
+        className="flex-1 items-center justify-center p-2"
+        style={{ marginTop: insets.top, marginBottom: insets.bottom }}
+      >
+        <Animated.View
+          style={[{ width: isWide ? 400 : 320, maxWidth: '100%', flexShrink: 1 }, fadeStyle]}
+        >
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            className="rounded-lg border border-hairline bg-raised"
+            contentContainerClassName="gap-4 p-5"
+          >
+            <View className="gap-2">
+              <Text role="heading" variant="title">
+                {title}
+              </Text>
+              {message !== undefined && (
+                <Text variant="caption" color="secondary">
+                  {message}
+                </Text>
+              )}
+            </View>
+            {children}
+          </ScrollView>
+        </Animated.View>
+      </View>
+    </Overlay>
+  );
+}

@@ -1,0 +1,49 @@
+import { useState, type ReactNode } from 'react';
+import { TextInput, View, type TextInputProps } from 'react-native';
+
+import { useThemeColors } from '@/hooks/useThemeColors';
+
+import { FieldError } from './FieldError';
+import { Text } from './Text';
+
+interface TextFieldProps extends Omit<TextInputProps, 'className' | 'onFocus' | 'onBlur'> {
+  label: string;
+  error?: string | null;
+  /** Shown inside the field, such as "10/12". */
+  counter?: string;
+}
+
+export function TextField({ label, error, counter, ...inputProps }: TextFieldProps): ReactNode {
+  const colors = useThemeColors();
+  const [isFocused, setIsFocused] = useState(false);
+  const validBorderClass = isFocused ? 'border-accent' : 'border-outline';
+
+  return (
+    <View className="gap-1.5">
+      <Text variant="label" color="secondary" className="px-1">
+        {label}
+      </Text>
+      <View
+        className={`flex-row items-center rounded-md border bg-inset ${error ? 'border-danger' : validBorderClass}`}
+      >
+        <TextInput
+          aria-label={label}
+          disableFullscreenUI
+          placeholderTextColor={colors.muted}
+          cursorColor={colors.accent}
+          selectionHandleColor={colors.accent}
+          onFocus={() => setIsFocused(true)}
+          onBlur={() => setIsFocused(false)}
+          className="min-h-12 min-w-0 flex-1 px-4 py-3 font-regular text-base text-primary"
+          {...inputProps}
+        />
+        {counter !== undefined && (
+          <Text variant="small" color="muted" className="pr-4">
+            {counter}
+          </Text>
+        )}
+      </View>
+      {error ? <FieldError message={error} /> : null}
+    </View>
+  );
+}

@@ -1,0 +1,14 @@
+import { router } from 'expo-router';
+
+import type { PairingTarget } from '@/stores/pairingStore';
+
+import { usePairingStore } from './useStores';
+
+/** Returns a function that starts pairing with `target` and shows the Pairing screen. */
+export function useOpenPairing(): (target: PairingTarget) => void {
+  const beginPairing = usePairingStore((state) => state.beginPairing);
+  return (target) => {
+    beginPairing(target);
+    router.navigate('/pairing');
+  };
+}

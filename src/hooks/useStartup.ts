@@ -1,0 +1,44 @@
+import { useFonts } from 'expo-font';
+import { getLocales } from 'expo-localization';
+import * as SplashScreen from 'expo-splash-screen';
+import { useCallback, useEffect, useState } from 'react';
+
+import { i18n } from '@/i18n';
+import type { DeviceServices } from '@/services/AppServices';
+import { NewerDatabaseError } from '@/services/database/Database';
+import { createStores, type Stores } from '@/stores/createStores';
+import { fontAssets } from '@/theme/fontAssets';
+
+type StartupResult = { stores: Stores } | { failure: 'databaseFailed' | 'databaseNewer' };
+
+interface Startup {
+  /** null while the splash screen shows. */
+  result: StartupResult | null;
+  retryStartup: () => void;
+}
+
+/** Loads the fonts and the saved data, then hides the splash screen. */
+export function useStartup(services: DeviceServices): Startup {
+  const [areFontsLoaded, fontError] = useFonts(fontAssets);
+  const [result, setResult] = useState<StartupResult | null>(null);
+  const isReady = result !== null && (areFontsLoaded || fontError !== null);
+
+  const runStartup = useCallback(() => void loadStores(services).then(setResult), [services]);
+  useEffect(runStartup, [runStartup]);
+
+  useEffect(() => {
+    if (isReady) SplashScreen.hide();
+  }, [isReady]);
+
+  return { result: isReady ? result : null, retryStartup: runStartup };
+}
+
+async function loadStores(services: DeviceServices): Promise<StartupResult> {
+  await i18n.changeLanguage(getLocales()[0].languageTag);
+  try {
+    return { stores: await createStores(services) };
+  } catch (error) {
+    console.warn('opening the database failed', error);
+    return { failure: error instanceof NewerDatabaseError ? 'databaseNewer' : 'databaseFailed' };
+  }
+}

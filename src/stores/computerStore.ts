@@ -1,0 +1,77 @@
+import type { SessionCredentials } from '@nibwire/protocol';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import { computerSchema, type Computer } from '@/domain/computer';
+import type { ComputerRepository } from '@/services/database/ComputerRepository';
+
+import { commitChange } from './commitChange';
+
+type ComputerChange = Partial<
+  Pick<Computer, 'name' | 'addresses' | 'lastSource' | 'lastUsedAt' | 'toolbarPosition'>
+>;
+
+/** A failed write is reverted, reported, and resolves with false or null. */
+export interface ComputerState {
+  computers: Computer[];
+  findComputer: (id: string | null) => Computer | undefined;
+  /** Pairing again keeps the computer's name, source and toolbar position. */
+  savePairing: (
+    host: Pick<Computer, 'name' | 'os' | 'addresses'>,
+    credentials: SessionCredentials,
+  ) => Promise<Computer | null>;
+  updateComputer: (id: string, change: ComputerChange) => Promise<boolean>;
+  forgetComputer: (computer: Computer) => Promise<boolean>;
+}
+
+export async function createComputerStore(
+  repository: ComputerRepository,
+  createId: () => string,
+  onSaveError: (error: unknown) => void,
+): Promise<StoreApi<ComputerState>> {
+  const savedComputers = await repository.listComputers();
+
+  return createStore((_set, get, store) => {
+    function listOtherComputers({ id }: Computer): Computer[] {
+      return get().computers.filter((computer) => computer.id !== id);
+    }
+
+    function commitComputers(computers: Computer[], save: () => Promise<void>): Promise<boolean> {
+      return commitChange(store, { change: { computers }, save, onSaveError });
+    }
+
+    return {
+      computers: savedComputers,
+
+      findComputer: (id) => get().computers.find((computer) => computer.id === id),
+
+      async savePairing({ name, os, addresses }, { hostId, deviceId, pairKey }) {
+        const previous = get().computers.find((computer) => computer.hostId === hostId);
+        const computer: Computer = {
+          ...(previous ?? { id: createId(), name, lastSource: null, toolbarPosition: null }),
+          hostId,
+          deviceId,
+          os,
+          addresses,
+          pairKeyId: createId(),
+          lastUsedAt: new Date().toISOString(),
+        };
+        const isSaved = await commitComputers([...listOtherComputers(computer), computer], () =>
+          repository.savePairing(computer, pairKey, previous),
+        );
+        return isSaved ? computer : null;
+      },
+
+      async updateComputer(id, change) {
+        const previous = get().findComputer(id);
+        if (!previous) return false;
+        const computer = computerSchema.parse({ ...previous, ...change });
+        return commitComputers([...listOtherComputers(computer), computer], () =>
+          repository.saveComputer(computer),
+        );
+      },
+
+      forgetComputer: (computer) =>
+        commitComputers(listOtherComputers(computer), () => repository.deleteComputer(computer)),
+    };
+  });
+}
