@@ -69,12 +69,13 @@ export interface CompanionEvents {
 export interface Companion {
   hostInfo: HostInfo;
   port: number;
-  events: Pick<Emitter<CompanionEvents>, 'on'>;
+  events: Emitter<CompanionEvents>;
   getState(): CompanionState;
   /** Does nothing unless `pairingId` is the pending pairing. */
   allowPairing(pairingId: string): void;
   denyPairing(pairingId: string): void;
   disconnectDevice(): void;
+  /** Throws when the change cannot be saved. */
   removeDevice(deviceId: string): void;
   requestPermission(permission: Permission): void;
   /** Releases all input, then closes the server, the stream and the platform. */

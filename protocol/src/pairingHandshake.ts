@@ -37,8 +37,8 @@ export interface AcceptedPairing {
   /** The argument of `pair:response`. */
   response: Uint8Array;
   channel: CompanionPairingChannel;
-  /** Throws when `nonce` is not the one that the request committed to. */
-  deriveCode: (nonce: Uint8Array) => string;
+  /** Returns null when `nonce` is not the one that the request committed to. */
+  deriveCode: (nonce: Uint8Array) => string | null;
 }
 
 /** The app's end of pairing: Noise NN with numeric comparison. */
@@ -72,9 +72,7 @@ export function acceptPairing(
     response,
     channel: new SecureChannel(result, appPairingEvents),
     deriveCode(nonce) {
-      if (!equalBytes(sha256(nonce), result.remotePayload)) {
-        throw new Error('nonce does not match the hash in pair:request');
-      }
+      if (!equalBytes(sha256(nonce), result.remotePayload)) return null;
       return derivePairingCode(result.handshakeHash, nonce);
     },
   };

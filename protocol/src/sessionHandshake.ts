@@ -46,17 +46,21 @@ export function initiateSession(
 }
 
 /**
- * The companion's end of a session handshake. Throws when `proof` was made with another key.
+ * The companion's end of a session handshake. Returns null unless `proof` was made with the key.
  * A proof can be replayed: the device is authenticated only by its first encrypted message.
  */
 export function acceptSession(
   crypto: CryptoProvider,
   credentials: SessionCredentials,
   proof: string,
-): { response: Uint8Array; channel: CompanionSessionChannel } {
+): { response: Uint8Array; channel: CompanionSessionChannel } | null {
   const options = createHandshakeOptions(crypto, credentials);
-  const { response, result } = respondToHandshake(options, base64.decode(proof));
-  return { response, channel: new SecureChannel(result, appSessionEvents) };
+  try {
+    const { response, result } = respondToHandshake(options, base64.decode(proof));
+    return { response, channel: new SecureChannel(result, appSessionEvents) };
+  } catch {
+    return null;
+  }
 }
 
 function createHandshakeOptions(

@@ -27,18 +27,13 @@ export interface LinkListener {
   onLost: () => void;
 }
 
-interface SourceListRequest {
-  resolve: (sources: SourceList) => void;
-  reject: (error: Error) => void;
-}
-
 /** One accepted connection of a session, with everything that ends when it does. */
 export class SessionLink {
   readonly address: ComputerAddress;
   readonly sendMessage: SendMessage<typeof appSessionEvents>;
-  private readonly connection: CompanionConnection;
   readonly heartbeat: Heartbeat;
-  private readonly sourceListRequests: SourceListRequest[] = [];
+  private readonly connection: CompanionConnection;
+  private readonly sourceListResolvers: ((sources: SourceList | null) => void)[] = [];
   private readonly unacknowledgedFrameIds: number[] = [];
 
   constructor(
@@ -55,19 +50,19 @@ export class SessionLink {
     connection.onFailure = listener.onLost;
   }
 
-  listSources(): Promise<SourceList> {
-    return new Promise((resolve, reject) => {
-      this.sourceListRequests.push({ resolve, reject });
-      this.sendMessage('sources:get', {});
+  async listSources(): Promise<SourceList> {
+    this.sendMessage('sources:get', {});
+    const sources = await new Promise<SourceList | null>((resolve) => {
+      this.sourceListResolvers.push(resolve);
     });
+    if (!sources) throw new Error('sources:get failed on the computer, or the connection closed');
+    return sources;
   }
 
   close(): void {
     this.heartbeat.stop();
     this.connection.close();
-    for (const { reject } of this.sourceListRequests.splice(0)) {
-      reject(new Error('the connection closed before the answer to sources:get'));
-    }
+    for (const resolve of this.sourceListResolvers.splice(0)) resolve(null);
   }
 
   private handleMessage(message: CompanionSessionMessage): void {
@@ -79,7 +74,7 @@ export class SessionLink {
         this.heartbeat.recordPong(message.payload.timestamp);
         return this.listener.onPong(this.heartbeat.getDelayMs());
       case 'sources':
-        return this.sourceListRequests.shift()?.resolve(message.payload);
+        return this.sourceListResolvers.shift()?.(message.payload);
       default:
         return this.listener.onStateMessage(message);
     }

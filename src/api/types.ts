@@ -55,7 +55,7 @@ export interface FrameSink {
 
 /** Sole owner of the socket, its timers and retries, and the held keys. It outlives routes. */
 export interface SessionController {
-  events: Pick<Emitter<SessionEvents>, 'on'>;
+  events: Emitter<SessionEvents>;
   getSnapshot(): SessionSnapshot;
   /** Ends any current session first. */
   connect(target: SessionTarget): void;

@@ -39,7 +39,8 @@ export type AppSessionMessage = ChannelMessage<typeof appSessionEvents>;
 /** Encrypted session events from the companion. */
 export const companionSessionEvents = {
   'session:end': sessionEndMessageSchema,
-  sources: sourceListSchema,
+  /** null when the OS failed to list its displays or windows. */
+  sources: sourceListSchema.nullable(),
   'source:changed': activeSourceSchema,
   'source:closed': sourceClosedMessageSchema,
   frame: frameMessageSchema,

@@ -1,0 +1,88 @@
+import { randomBytes, randomUUID } from 'node:crypto';
+import { join } from 'node:path';
+
+import { PAIR_KEY_BYTE_COUNT, type SessionCredentials } from '@nibwire/protocol';
+
+import { StartupError } from '../StartupError';
+import type { PairedDeviceSummary } from '../types';
+import {
+  readConfigurationFile,
+  writeConfigurationFile,
+  type Configuration,
+  type PairedDevice,
+} from './configurationFile';
+
+/** The `hostId` and the paired devices. A change throws, and has no effect, when it cannot be saved. */
+export class ConfigurationStore {
+  readonly hostId: string;
+  private pairedDevices: PairedDevice[];
+  private readonly filePath: string;
+
+  constructor(directory: string) {
+    this.filePath = join(directory, 'configuration.json');
+    const { hostId, pairedDevices } = loadConfiguration(this.filePath);
+    this.hostId = hostId;
+    this.pairedDevices = pairedDevices;
+  }
+
+  listDevices(): PairedDeviceSummary[] {
+    return this.pairedDevices.map(({ deviceId, name, lastUsedAt }) => ({
+      deviceId,
+      name,
+      lastUsedAt,
+    }));
+  }
+
+  findDevice(deviceId: string): { name: string; credentials: SessionCredentials } | null {
+    const device = this.pairedDevices.find((candidate) => candidate.deviceId === deviceId);
+    return device ? { name: device.name, credentials: this.getCredentials(device) } : null;
+  }
+
+  addDevice(name: string): SessionCredentials {
+    const device = {
+      deviceId: randomUUID(),
+      name,
+      pairKey: randomBytes(PAIR_KEY_BYTE_COUNT).toString('base64'),
+      lastUsedAt: new Date().toISOString(),
+    };
+    this.saveDevices([...this.pairedDevices, device]);
+    return this.getCredentials(device);
+  }
+
+  removeDevice(deviceId: string): void {
+    this.saveDevices(this.pairedDevices.filter((device) => device.deviceId !== deviceId));
+  }
+
+  recordDeviceUse(deviceId: string): void {
+    const lastUsedAt = new Date().toISOString();
+    this.saveDevices(
+      this.pairedDevices.map((device) =>
+        device.deviceId === deviceId ? { ...device, lastUsedAt } : device,
+      ),
+    );
+  }
+
+  private getCredentials({ deviceId, pairKey }: PairedDevice): SessionCredentials {
+    return { hostId: this.hostId, deviceId, pairKey: Buffer.from(pairKey, 'base64') };
+  }
+
+  private saveDevices(pairedDevices: PairedDevice[]): void {
+    writeConfigurationFile(this.filePath, { hostId: this.hostId, pairedDevices });
+    this.pairedDevices = pairedDevices;
+  }
+}
+
+function loadConfiguration(filePath: string): Configuration {
+  try {
+    const savedConfiguration = readConfigurationFile(filePath);
+    if (savedConfiguration) return savedConfiguration;
+    const configuration = { hostId: randomUUID(), pairedDevices: [] };
+    writeConfigurationFile(filePath, configuration);
+    return configuration;
+  } catch (error) {
+    if (error instanceof StartupError) throw error;
+    throw new StartupError(
+      `Nibwire cannot use ${filePath}. Check its permissions and the free disk space. ${String(error)}`,
+    );
+  }
+}

@@ -1,0 +1,156 @@
+import { isDeepStrictEqual } from 'node:util';
+
+import {
+  LinkTimer,
+  type AppSessionMessage,
+  type companionSessionEvents,
+  type CompanionStatus,
+  type KeyMessage,
+  type PenMessage,
+  type SendMessage,
+} from '@nibwire/protocol';
+
+import { InputInjector } from '../../input/InputInjector';
+import { listSources } from '../../sources/listSources';
+import { SourceTracker } from '../../sources/SourceTracker';
+import type { InputMessage } from '../../types';
+import type { DeviceConnection } from '../DeviceConnection';
+import type { ServerContext } from '../types';
+
+const REFRESH_INTERVAL_MS = 200;
+
+/** The session of an authenticated device. An error in the OS is logged and the session goes on. */
+export class Session {
+  private readonly injector: InputInjector;
+  private readonly sourceTracker: SourceTracker;
+  private readonly linkTimer = new LinkTimer(() => this.connection.close());
+  private readonly refreshTimer = setInterval(() => this.refreshSource(), REFRESH_INTERVAL_MS);
+  private readonly allowIdleSleep: (() => void) | null;
+  private isCaptureStalled = false;
+  private sentStatus: CompanionStatus | null = null;
+
+  constructor(
+    private readonly context: ServerContext,
+    private readonly connection: DeviceConnection,
+    private readonly sendMessage: SendMessage<typeof companionSessionEvents>,
+  ) {
+    const { platform, frameStream, runGuarded } = context;
+    this.injector = new InputInjector(platform);
+    this.sourceTracker = new SourceTracker(platform.windowSystem, {
+      onSourceClose: (source) => sendMessage('source:closed', { source }),
+      onSourceChange: (activeSource) => sendMessage('source:changed', activeSource),
+      onGeometryChange: (geometry) => {
+        runGuarded('lifting the pen', () => this.injector.setSource(geometry));
+        frameStream.setSource(geometry);
+      },
+    });
+    frameStream.startSession({
+      onFrameMessage: (message) => sendMessage('frame', message),
+      onCaptureError: (errorMessage) => this.handleCaptureError(errorMessage),
+    });
+    this.allowIdleSleep = runGuarded('preventing idle sleep', () => platform.preventIdleSleep());
+    this.sendStatusIfChanged();
+  }
+
+  handleMessage(message: AppSessionMessage): void {
+    this.linkTimer.recordMessage();
+    this.context.runGuarded(message.event, () => this.dispatchMessage(message));
+  }
+
+  close(): void {
+    const { frameStream, runGuarded } = this.context;
+    runGuarded('releasing input', () => this.injector.releaseAll());
+    runGuarded('ending the stream', () => frameStream.endSession());
+    runGuarded('allowing idle sleep', () => this.allowIdleSleep?.());
+    this.linkTimer.stop();
+    clearInterval(this.refreshTimer);
+  }
+
+  private dispatchMessage(message: AppSessionMessage): void {
+    const { frameStream, platform, runGuarded, onInput } = this.context;
+    switch (message.event) {
+      case 'frame:ack':
+        return frameStream.acknowledgeMessage(message.payload.frameId);
+      case 'viewport:set':
+        return frameStream.setViewport(message.payload);
+      case 'ping':
+        return this.sendMessage('pong', message.payload);
+      case 'sources:get':
+        return this.sendMessage(
+          'sources',
+          runGuarded('listing sources', () => listSources(platform.windowSystem)),
+        );
+      case 'source:set':
+        this.sourceTracker.selectSource(message.payload);
+        return this.sendStatusIfChanged();
+      case 'session:start':
+        return this.connection.refuse({ reason: 'invalidMessage' });
+      case 'session:end':
+        return this.connection.close();
+      default:
+        this.injectInput(message);
+        return onInput(message);
+    }
+  }
+
+  private injectInput({ event, payload }: InputMessage): void {
+    switch (event) {
+      case 'pen':
+        return this.injectPen(payload);
+      case 'gesture':
+        return this.injector.injectGesture(payload);
+      case 'key':
+        return this.injectKey(payload);
+      case 'text':
+        return this.injector.injectText(payload.text);
+    }
+  }
+
+  private injectPen(message: PenMessage): void {
+    const { frameStream, logger } = this.context;
+    const activity = this.injector.injectPen(message);
+    if (activity) frameStream.setPenActivity(activity);
+    if (message.target === 'testPad') {
+      for (const sample of message.samples) logger.info(sample, 'test pad sample');
+    }
+  }
+
+  private injectKey(message: KeyMessage): void {
+    try {
+      this.injector.injectKey(message);
+    } catch (error) {
+      if (error instanceof RangeError) this.connection.refuse({ reason: 'tooManyHeldKeys' });
+      throw error;
+    }
+  }
+
+  private handleCaptureError(errorMessage: string | null): void {
+    if (errorMessage !== null) this.context.logger.error({ errorMessage }, 'capture failed');
+    this.isCaptureStalled = errorMessage !== null;
+    this.sendStatusIfChanged();
+  }
+
+  private refreshSource(): void {
+    this.context.runGuarded('following the source', () => {
+      this.sourceTracker.refreshSource(this.injector.isInContact);
+    });
+    this.sendStatusIfChanged();
+  }
+
+  private sendStatusIfChanged(): void {
+    const { platform, permissions, runGuarded } = this.context;
+    const application = runGuarded('reading the foreground application', () =>
+      platform.windowSystem.getForegroundApplication(),
+    );
+    const status: CompanionStatus = {
+      missingPermissions: permissions.listMissingPermissions(),
+      isCaptureStalled: this.isCaptureStalled,
+      isSourceMinimized: this.sourceTracker.isMinimized,
+      isForegroundElevated: application?.isElevated ?? false,
+      foregroundApplication: application?.name ?? null,
+    };
+    if (isDeepStrictEqual(status, this.sentStatus)) return;
+    this.sentStatus = status;
+    this.sendMessage('companion:status', status);
+  }
+}
