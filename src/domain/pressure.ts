@@ -1,11 +1,10 @@
 import { clamp } from '@nibwire/protocol';
 
-const CURVE_EXPONENTS = { soft: 0.6, linear: 1, firm: 1.6 } as const;
+import type { PressureCurve, Settings } from './settings';
 
-export interface PressureSettings {
-  curve: keyof typeof CURVE_EXPONENTS;
-  minPressure: number;
-}
+const CURVE_EXPONENTS: Record<PressureCurve, number> = { soft: 0.6, linear: 1, firm: 1.6 };
+
+export type PressureSettings = Pick<Settings, 'curve' | 'minPressure'>;
 
 /** Sent, whatever the curve, for a finger and for a stylus without a pressure sensor. */
 export const CONSTANT_PRESSURE = 0.5;

@@ -1,6 +1,8 @@
 import { clamp, type Rectangle } from '@nibwire/protocol';
 
-import type { InputContext, InputSettings, SourceGesture, ViewGesture } from './types';
+import type { Settings } from '@/domain/settings';
+
+import type { InputContext, SourceGesture, ViewGesture } from './types';
 import { containsPoint, normalizePoint } from './viewGeometry';
 
 // The range that `gestureMessageSchema` accepts.
@@ -47,7 +49,7 @@ export class GestureRouter {
 function selectEnabledAmounts(
   { scale, translation, rotationDegrees }: ViewGesture,
   { width, height }: Rectangle,
-  settings: InputSettings,
+  settings: Settings,
 ): GestureAmounts {
   const amounts: GestureAmounts = {};
   if (settings.pinch) amounts.pinch = clamp(scale, MIN_PINCH, MAX_PINCH);

@@ -47,8 +47,10 @@ export class PointerInput {
   handlePointerEvent(event: RawPointerEvent): void {
     const updates = listPointerUpdates(event);
     const stylus = updates.find((update) => !isFinger(update));
-    if (stylus) this.handleStylus(stylus, event);
-    else this.handleFingers(updates);
+    if (!stylus) this.handleFingers(updates);
+    else if (stylus.phase !== 'button') this.handleStylus(stylus, event);
+    // Button events also arrive from a stylus on the toolbar, and no exit follows those.
+    else if (this.proximity.isInRange) this.stylusTracker.handleUpdate(stylus, event);
   }
 
   /**

@@ -1,7 +1,7 @@
 import type { GestureMessage, KeyCode, PenSample, Point, Rectangle } from '@nibwire/protocol';
 import type { Emitter } from 'nanoevents';
 
-import type { PressureSettings } from '@/domain/pressure';
+import type { Settings } from '@/domain/settings';
 
 /** The axes of one pointer at one time. `x` and `y` are dp from the view's top-left corner. */
 export interface RawPointerSample extends Point {
@@ -43,15 +43,6 @@ export interface PointerViewProps {
   onPointerEvent: (event: RawPointerEvent) => void;
 }
 
-export interface InputSettings extends PressureSettings {
-  tiltEnabled: boolean;
-  palmRejection: boolean;
-  pinch: boolean;
-  pan: boolean;
-  rotate: boolean;
-  tapGestures: boolean;
-}
-
 export type PenButtonBinding =
   | { action: 'none' | 'rightClick' | 'eraser' }
   | { action: 'shortcut'; keys: readonly KeyCode[]; mode: 'tap' | 'hold' };
@@ -64,7 +55,7 @@ export interface KeySender {
 
 /** The getters are called on every use, so changes apply at once. */
 export interface PointerInputOptions {
-  getSettings: () => InputSettings;
+  getSettings: () => Settings;
   /**
    * The whole source in view coordinates: smaller than the view when letterboxed, larger when
    * zoomed. While it is null, no stroke or gesture starts.
