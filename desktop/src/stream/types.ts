@@ -33,6 +33,8 @@ export interface FrameStream {
   /** Always followed by a full frame. */
   setViewport(viewport: Viewport): void;
   setPenActivity(activity: PenActivity): void;
+  /** A key, text or gesture was injected, so any part of the source may change soon. */
+  notifyInput(): void;
   /** Acknowledges the oldest unacknowledged message. */
   acknowledgeMessage(frameId: number): void;
   close(): Promise<void>;

@@ -1,0 +1,66 @@
+import { clamp, type Rectangle } from '@nibwire/protocol';
+
+import type { PenTracker } from './PenTracker';
+
+const PEN_INTERVAL_MS = 2;
+const ACTIVE_INTERVAL_MS = 12;
+/** The source is polled at ACTIVE_INTERVAL_MS for this long after input or a change. */
+const ACTIVITY_TIMEOUT_MS = 200;
+/** An idle source is polled for about this fraction of the time, within the two intervals. */
+const IDLE_DUTY_CYCLE = 0.05;
+const MIN_IDLE_INTERVAL_MS = 50;
+const MAX_IDLE_INTERVAL_MS = 500;
+
+/** Stands in for change notifications: polls around the pen often, and everywhere less often. */
+export class ChangePoller {
+  private penTimer: NodeJS.Timeout | undefined;
+  private sourceTimer: NodeJS.Timeout | undefined;
+  private activeUntilMs = 0;
+  private isSourceIdle = true;
+
+  /** `captureRegion` captures before it returns, so that its duration is the cost of a poll. */
+  constructor(
+    private readonly bounds: Rectangle,
+    private readonly penTracker: PenTracker,
+    private readonly captureRegion: (region: Rectangle) => void,
+  ) {}
+
+  /** Polls the region around the pen until the pen rests. */
+  activatePenPolling(): void {
+    this.penTimer ??= setTimeout(() => this.pollPenRegion(), PEN_INTERVAL_MS);
+  }
+
+  /** Polls the whole source at its highest rate for a short time. */
+  activateSourcePolling(): void {
+    this.activeUntilMs = performance.now() + ACTIVITY_TIMEOUT_MS;
+    if (this.isSourceIdle) this.scheduleSourcePoll(0);
+  }
+
+  stop(): void {
+    clearTimeout(this.penTimer);
+    clearTimeout(this.sourceTimer);
+  }
+
+  private pollPenRegion(): void {
+    const region = this.penTracker.getActiveRegion();
+    this.penTimer = undefined;
+    if (!region) return;
+    this.captureRegion(region);
+    this.activatePenPolling();
+  }
+
+  private pollSource(): void {
+    const startMs = performance.now();
+    this.captureRegion(this.bounds);
+    this.scheduleSourcePoll(performance.now() - startMs);
+  }
+
+  private scheduleSourcePoll(pollDurationMs: number): void {
+    this.isSourceIdle = performance.now() > this.activeUntilMs;
+    const intervalMs = this.isSourceIdle
+      ? clamp(pollDurationMs / IDLE_DUTY_CYCLE, MIN_IDLE_INTERVAL_MS, MAX_IDLE_INTERVAL_MS)
+      : ACTIVE_INTERVAL_MS;
+    clearTimeout(this.sourceTimer);
+    this.sourceTimer = setTimeout(() => this.pollSource(), intervalMs);
+  }
+}

@@ -1,0 +1,33 @@
+import type { FrameRectangle, Rectangle } from '@nibwire/protocol';
+
+import type { CapturedPicture } from './CapturedPicture';
+import { encodeJpeg, encodePng } from './encodeImage';
+import { MAX_IMAGE_BYTE_COUNT } from './FrameSender';
+import { splitIntoBands } from './rectangles';
+
+export type ImageFormat =
+  { encoding: 'png' } | { encoding: 'jpeg'; scale: number; quality: number };
+
+/** Encodes in parallel. A rectangle whose image does not fit in a message is split. */
+export async function encodeRectangles(
+  picture: CapturedPicture,
+  rectangles: Rectangle[],
+  format: ImageFormat,
+): Promise<FrameRectangle[]> {
+  const results = rectangles.map((bounds) => encodeRectangle(picture, bounds, format));
+  return (await Promise.all(results)).flat();
+}
+
+async function encodeRectangle(
+  picture: CapturedPicture,
+  bounds: Rectangle,
+  format: ImageFormat,
+): Promise<FrameRectangle[]> {
+  const data = await (format.encoding === 'png'
+    ? encodePng(picture.readPixels(bounds))
+    : encodeJpeg(picture.readPixels(bounds, format.scale), format.quality));
+  if (data.length <= MAX_IMAGE_BYTE_COUNT) return [{ ...bounds, encoding: format.encoding, data }];
+  const bandCount = Math.ceil(data.length / MAX_IMAGE_BYTE_COUNT);
+  const bands = splitIntoBands(bounds, Math.ceil(bounds.height / bandCount));
+  return encodeRectangles(picture, bands, format);
+}
