@@ -1,0 +1,48 @@
+import { pencil } from 'ionicons/icons';
+import type { ReactNode } from 'react';
+
+import type { ControlState } from '../../../src/control/types';
+import { sendCommand } from '../controlStore';
+import { ConfirmButton } from './ui/ConfirmButton';
+import { Icon } from './ui/Icon';
+
+function getStatus({ permissions, connectedDevice }: ControlState): {
+  label: string;
+  dotClass: string;
+} {
+  if (permissions.some(({ isGranted }) => !isGranted)) {
+    return { label: 'Needs permission', dotClass: 'bg-warning' };
+  }
+  return { label: connectedDevice ? 'Connected' : 'Ready', dotClass: 'bg-success' };
+}
+
+export function Header({ state }: { state: ControlState }): ReactNode {
+  const status = getStatus(state);
+
+  return (
+    <header className="flex flex-wrap items-center gap-3">
+      <span className="grid size-11 place-items-center rounded-md bg-accent text-background">
+        <Icon icon={pencil} />
+      </span>
+      <div className="min-w-0 flex-1 basis-24">
+        <h1 className="text-xl font-bold">Nibwire</h1>
+        <p className="truncate text-sm text-muted">{state.hostInfo.name}</p>
+      </div>
+      <div className="flex items-center gap-2">
+        <p
+          role="status"
+          className="flex min-h-9 items-center gap-2 rounded-full border border-hairline px-3 text-sm"
+        >
+          <span className={`size-2 rounded-full ${status.dotClass}`} />
+          {status.label}
+        </p>
+        <ConfirmButton
+          label="Quit"
+          question="Quit Nibwire?"
+          consequence="Your devices stay paired, but cannot connect until you start Nibwire again."
+          onConfirm={() => sendCommand({ type: 'quit' })}
+        />
+      </div>
+    </header>
+  );
+}
