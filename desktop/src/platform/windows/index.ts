@@ -1,0 +1,2 @@
+export { createWindowsCapturer } from './capture/createWindowsCapturer';
+export { createWindowsPlatform } from './createWindowsPlatform';

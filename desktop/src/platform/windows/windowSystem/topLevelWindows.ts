@@ -1,0 +1,107 @@
+import type { Rectangle } from '@nibwire/protocol';
+import koffi, { type TypeObject } from 'koffi';
+
+import type { DesktopWindow, ForegroundApplication } from '../../types';
+import { isFailure } from '../bindings/com';
+import { INPUT_MOUSE } from '../bindings/keyboard';
+import {
+  collectHandles,
+  convertRect,
+  createEmptyRect,
+  readWideString,
+  RECT,
+  type Pointer,
+  type Rect,
+} from '../bindings/windef';
+import {
+  DwmGetWindowAttribute,
+  DWMWA_CLOAKED,
+  DWMWA_EXTENDED_FRAME_BOUNDS,
+  EnumWindows,
+  GetForegroundWindow,
+  GetWindowLongW,
+  GetWindowRect,
+  GetWindowTextW,
+  GWL_EXSTYLE,
+  IsIconic,
+  IsWindowVisible,
+  SetForegroundWindow,
+  ShowWindowAsync,
+  SW_RESTORE,
+  WS_EX_APPWINDOW,
+  WS_EX_TOOLWINDOW,
+} from '../bindings/windows';
+import { sendInputs } from '../input/sendInputs';
+import { getApplicationName } from './getApplicationName';
+import { getExecutablePath, isInputBlocked } from './windowProcess';
+
+const MAX_TITLE_LENGTH = 512;
+
+export function listWindows(): DesktopWindow[] {
+  return collectHandles((onWindow) => EnumWindows(onWindow, 0))
+    .filter((window) => IsWindowVisible(window) && !isToolWindow(window) && !isCloaked(window))
+    .map(describeWindow)
+    .filter(({ title, bounds }) => title !== '' && bounds.width > 0 && bounds.height > 0);
+}
+
+export function findWindow(windowId: string): DesktopWindow | null {
+  const window = BigInt(windowId);
+  return IsWindowVisible(window) ? describeWindow(window) : null;
+}
+
+export function raiseWindow(windowId: string): void {
+  const window = BigInt(windowId);
+  // ShowWindow would block for as long as the window's application does not respond.
+  if (IsIconic(window)) ShowWindowAsync(window, SW_RESTORE);
+  // A background process may set the foreground window only if it sent the last input.
+  sendInputs([{ type: INPUT_MOUSE }]);
+  SetForegroundWindow(window);
+}
+
+export function getForegroundApplication(): ForegroundApplication | null {
+  const window = GetForegroundWindow();
+  if (!window) return null;
+  return { name: describeWindow(window).applicationName, isElevated: isInputBlocked(window) };
+}
+
+function describeWindow(window: Pointer): DesktopWindow {
+  const title = readWideString(MAX_TITLE_LENGTH, (buffer, capacity) =>
+    GetWindowTextW(window, buffer, capacity),
+  );
+  return {
+    id: window.toString(),
+    title,
+    applicationName: getApplicationName(getExecutablePath(window), title),
+    bounds: getVisibleFrame(window),
+    isMinimized: IsIconic(window) !== 0 || isCloaked(window),
+  };
+}
+
+/** Palettes, tooltips, the taskbar and the desktop: the windows that have no taskbar button. */
+function isToolWindow(window: Pointer): boolean {
+  const style = GetWindowLongW(window, GWL_EXSTYLE);
+  return (style & WS_EX_TOOLWINDOW) !== 0 && (style & WS_EX_APPWINDOW) === 0;
+}
+
+/** Windows cloaks suspended Store applications and the windows of other virtual desktops. */
+function isCloaked(window: Pointer): boolean {
+  return Boolean(readDwmAttribute<number>(window, DWMWA_CLOAKED, koffi.types.uint32));
+}
+
+/** GetWindowRect includes the invisible resize borders, so it serves only when the DWM fails. */
+function getVisibleFrame(window: Pointer): Rectangle {
+  const frame = readDwmAttribute<Rect>(window, DWMWA_EXTENDED_FRAME_BOUNDS, RECT);
+  if (frame) return convertRect(frame);
+  const rect = createEmptyRect();
+  return convertRect(GetWindowRect(window, rect) ? rect : createEmptyRect());
+}
+
+function readDwmAttribute<Value>(
+  window: Pointer,
+  attribute: number,
+  type: TypeObject,
+): Value | null {
+  const buffer = Buffer.alloc(type.size);
+  if (isFailure(DwmGetWindowAttribute(window, attribute, buffer, buffer.length))) return null;
+  return koffi.decode(buffer, type) as Value;
+}
