@@ -31,7 +31,7 @@ export async function bundleDesktopApp({
   await build({
     entryPoints: {
       main: entryPoint,
-      frameStreamWorker: path.join(__dirname, 'src/stream/frameStreamWorker.ts'),
+      streamWorker: path.join(__dirname, 'src/stream/streamWorker.ts'),
     },
     outdir: path.join(outputDirectory, 'lib'),
     bundle: true,
