@@ -1,0 +1,26 @@
+import { StartupError } from '../StartupError';
+import { createLinuxCapturer, createLinuxPlatform } from './linux';
+import type { Platform, ScreenCapturer } from './types';
+
+interface PlatformFactories {
+  createPlatform(): Platform;
+  createCapturer(): ScreenCapturer;
+}
+
+const FACTORIES: Partial<Record<NodeJS.Platform, PlatformFactories>> = {
+  linux: { createPlatform: createLinuxPlatform, createCapturer: createLinuxCapturer },
+};
+
+export function createPlatform(): Platform {
+  return selectFactories().createPlatform();
+}
+
+export function createScreenCapturer(): ScreenCapturer {
+  return selectFactories().createCapturer();
+}
+
+function selectFactories(): PlatformFactories {
+  const factories = FACTORIES[process.platform];
+  if (factories) return factories;
+  throw new StartupError(`Nibwire runs on Windows, macOS and Linux, not on ${process.platform}.`);
+}
