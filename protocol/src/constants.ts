@@ -10,6 +10,8 @@ export const APP_ORIGIN = 'nibwire://app';
 export const PAIRING_TIMEOUT_MS = 60_000;
 export const HANDSHAKE_TIMEOUT_MS = 5_000;
 
+export const PING_INTERVAL_MS = 1_000;
+
 /** Either end treats the link as lost after this long without a message. */
 export const LINK_TIMEOUT_MS = 2_500;
 

@@ -11,6 +11,8 @@ import { io, type Socket } from 'socket.io-client';
 
 import { formatAddress, type ComputerAddress } from '@/domain/address';
 
+import { GuardedWebSocket } from './GuardedWebSocket';
+
 export type ConnectionFailure = RefusalReason | 'unreachable';
 
 /** One socket to a companion. It never reconnects: each attempt is a new connection. */
@@ -35,7 +37,7 @@ export class CompanionConnection extends Connection<Socket> {
         forceNew: true,
         parser: singleFrameParser,
         reconnection: false,
-        transports: ['websocket'],
+        transports: [GuardedWebSocket],
       }),
     );
     this.socket.on('connect_error', () => this.closeWithFailure('unreachable'));

@@ -1,8 +1,7 @@
-import { LinkTimer } from '@nibwire/protocol';
+import { LinkTimer, PING_INTERVAL_MS } from '@nibwire/protocol';
 
 import { calculateDelayMs, DELAY_PING_COUNT } from '@/domain/delay';
 
-const PING_INTERVAL_MS = 1_000;
 const PROBE_TIMEOUT_MS = 500;
 
 /** Pings the companion, measures the delay and detects a silent link. */

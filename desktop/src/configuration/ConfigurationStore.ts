@@ -12,7 +12,10 @@ import {
   type PairedDevice,
 } from './configurationFile';
 
-/** The `hostId` and the paired devices. A change throws, and has no effect, when it cannot be saved. */
+/** A series of reconnections must not wait for the disk each time. */
+const LAST_USE_PRECISION_MS = 60_000;
+
+/** The `hostId` and the paired devices. A change that cannot be saved throws and has no effect. */
 export class ConfigurationStore {
   readonly hostId: string;
   private pairedDevices: PairedDevice[];
@@ -54,11 +57,15 @@ export class ConfigurationStore {
   }
 
   recordDeviceUse(deviceId: string): void {
-    const lastUsedAt = new Date().toISOString();
+    const usedDevice = this.pairedDevices.find((device) => device.deviceId === deviceId);
+    if (
+      !usedDevice ||
+      Math.abs(Date.now() - Date.parse(usedDevice.lastUsedAt)) < LAST_USE_PRECISION_MS
+    )
+      return;
+    const updatedDevice = { ...usedDevice, lastUsedAt: new Date().toISOString() };
     this.saveDevices(
-      this.pairedDevices.map((device) =>
-        device.deviceId === deviceId ? { ...device, lastUsedAt } : device,
-      ),
+      this.pairedDevices.map((device) => (device === usedDevice ? updatedDevice : device)),
     );
   }
 

@@ -1,10 +1,7 @@
-import { isDeepStrictEqual } from 'node:util';
-
 import {
   LinkTimer,
   type AppSessionMessage,
   type companionSessionEvents,
-  type CompanionStatus,
   type KeyMessage,
   type PenMessage,
   type SendMessage,
@@ -16,6 +13,9 @@ import { SourceTracker } from '../../sources/SourceTracker';
 import type { InputMessage } from '../../types';
 import type { DeviceConnection } from '../DeviceConnection';
 import type { ServerContext } from '../types';
+import { BacklogDetector } from './BacklogDetector';
+import { guardInputDevices } from './guardInputDevices';
+import { StatusReporter } from './StatusReporter';
 
 const REFRESH_INTERVAL_MS = 200;
 
@@ -23,11 +23,11 @@ const REFRESH_INTERVAL_MS = 200;
 export class Session {
   private readonly injector: InputInjector;
   private readonly sourceTracker: SourceTracker;
+  private readonly status: StatusReporter;
   private readonly linkTimer = new LinkTimer(() => this.connection.close());
+  private readonly backlogDetector = new BacklogDetector();
   private readonly refreshTimer = setInterval(() => this.refreshSource(), REFRESH_INTERVAL_MS);
   private readonly allowIdleSleep: (() => void) | null;
-  private isCaptureStalled = false;
-  private sentStatus: CompanionStatus | null = null;
 
   constructor(
     private readonly context: ServerContext,
@@ -35,7 +35,7 @@ export class Session {
     private readonly sendMessage: SendMessage<typeof companionSessionEvents>,
   ) {
     const { platform, frameStream, runGuarded } = context;
-    this.injector = new InputInjector(platform);
+    this.injector = new InputInjector(guardInputDevices(platform, runGuarded));
     this.sourceTracker = new SourceTracker(platform.windowSystem, {
       onSourceClose: (source) => sendMessage('source:closed', { source }),
       onSourceChange: (activeSource) => sendMessage('source:changed', activeSource),
@@ -44,12 +44,15 @@ export class Session {
         frameStream.setSource(geometry);
       },
     });
+    this.status = new StatusReporter(context, this.sourceTracker, (status) => {
+      sendMessage('companion:status', status);
+    });
     frameStream.startSession({
       onFrameMessage: (message) => sendMessage('frame', message),
-      onCaptureError: (errorMessage) => this.handleCaptureError(errorMessage),
+      onCaptureError: (errorMessage) => this.status.setCaptureError(errorMessage),
     });
     this.allowIdleSleep = runGuarded('preventing idle sleep', () => platform.preventIdleSleep());
-    this.sendStatusIfChanged();
+    this.status.reportChanges();
   }
 
   handleMessage(message: AppSessionMessage): void {
@@ -74,6 +77,7 @@ export class Session {
       case 'viewport:set':
         return frameStream.setViewport(message.payload);
       case 'ping':
+        this.backlogDetector.recordPing(message.payload.timestamp);
         return this.sendMessage('pong', message.payload);
       case 'sources:get':
         return this.sendMessage(
@@ -82,12 +86,13 @@ export class Session {
         );
       case 'source:set':
         this.sourceTracker.selectSource(message.payload);
-        return this.sendStatusIfChanged();
+        return this.status.reportChanges();
       case 'session:start':
         return this.connection.refuse({ reason: 'invalidMessage' });
       case 'session:end':
         return this.connection.close();
       default:
+        if (this.backlogDetector.hasBacklog()) return this.connection.close();
         this.injectInput(message);
         return onInput(message);
     }
@@ -124,33 +129,10 @@ export class Session {
     }
   }
 
-  private handleCaptureError(errorMessage: string | null): void {
-    if (errorMessage !== null) this.context.logger.error({ errorMessage }, 'capture failed');
-    this.isCaptureStalled = errorMessage !== null;
-    this.sendStatusIfChanged();
-  }
-
   private refreshSource(): void {
     this.context.runGuarded('following the source', () => {
       this.sourceTracker.refreshSource(this.injector.isInContact);
     });
-    this.sendStatusIfChanged();
-  }
-
-  private sendStatusIfChanged(): void {
-    const { platform, permissions, runGuarded } = this.context;
-    const application = runGuarded('reading the foreground application', () =>
-      platform.windowSystem.getForegroundApplication(),
-    );
-    const status: CompanionStatus = {
-      missingPermissions: permissions.listMissingPermissions(),
-      isCaptureStalled: this.isCaptureStalled,
-      isSourceMinimized: this.sourceTracker.isMinimized,
-      isForegroundElevated: application?.isElevated ?? false,
-      foregroundApplication: application?.name ?? null,
-    };
-    if (isDeepStrictEqual(status, this.sentStatus)) return;
-    this.sentStatus = status;
-    this.sendMessage('companion:status', status);
+    this.status.reportChanges();
   }
 }
