@@ -29,3 +29,8 @@ export const computerSchema = z.object({
   toolbarPosition: toolbarPositionSchema.nullable(),
 });
 export type Computer = z.infer<typeof computerSchema>;
+
+/** Returns a copy with the most recently used computer first. */
+export function sortByLastUse(computers: Computer[]): Computer[] {
+  return [...computers].sort((a, b) => Date.parse(b.lastUsedAt) - Date.parse(a.lastUsedAt));
+}

@@ -1,7 +1,7 @@
 import { isModifierKey, MODIFIER_KEYS, type KeyCode } from '@nibwire/protocol';
 
 import type { Shortcut } from './shortcut';
-import { normalizeText, validateLength, type LengthError } from './text';
+import { foldCase, validateLength, type LengthError } from './text';
 
 export const MAX_LABEL_LENGTH = 12;
 export const MAX_KEY_COUNT = 4;
@@ -11,12 +11,12 @@ export interface ShortcutErrors {
   keys: 'empty' | 'tooMany' | 'onlyModifiers' | null;
 }
 
-/** Adds or removes `code`. Modifiers come first, so that they are down before the other keys. */
+/** Adds or removes `code`. The result has its modifiers first, then at most one other key. */
 export function toggleKey(keys: KeyCode[], code: KeyCode): KeyCode[] {
   const toggledKeys = keys.includes(code) ? keys.filter((key) => key !== code) : [...keys, code];
   return [
     ...MODIFIER_KEYS.filter((modifier) => toggledKeys.includes(modifier)),
-    ...toggledKeys.filter((key) => !isModifierKey(key)),
+    ...toggledKeys.filter((key) => !isModifierKey(key)).slice(-1),
   ];
 }
 
@@ -36,9 +36,4 @@ function validateKeys({ keys, mode }: Shortcut): ShortcutErrors['keys'] {
   if (keys.length === 0) return 'empty';
   if (keys.length > MAX_KEY_COUNT) return 'tooMany';
   return mode === 'tap' && keys.every(isModifierKey) ? 'onlyModifiers' : null;
-}
-
-// Upper case also equates "ß" with "ss" and both forms of the Greek sigma.
-function foldCase(label: string): string {
-  return normalizeText(label).normalize('NFKC').toUpperCase();
 }

@@ -1,14 +1,5 @@
 import type { PenButtonMap, Shortcut, ShortcutProfile } from './shortcut';
 
-/** Replaces the shortcut with the same id, or appends a new one. */
-export function putShortcut(profile: ShortcutProfile, shortcut: Shortcut): ShortcutProfile {
-  const isNew = profile.shortcuts.every(({ id }) => id !== shortcut.id);
-  const shortcuts = isNew
-    ? [...profile.shortcuts, shortcut]
-    : profile.shortcuts.map((existing) => (existing.id === shortcut.id ? shortcut : existing));
-  return { ...profile, shortcuts };
-}
-
 /** Also unassigns each pen button that used the shortcut. */
 export function deleteShortcut(profile: ShortcutProfile, shortcutId: string): ShortcutProfile {
   return {
@@ -19,8 +10,8 @@ export function deleteShortcut(profile: ShortcutProfile, shortcutId: string): Sh
   };
 }
 
-/** Inserts `shortcut` at `index`, removing it from its current position if it has one. */
-export function moveShortcut(
+/** Inserts `shortcut` at `index`. It replaces the shortcut with the same id, if there is one. */
+export function insertShortcut(
   profile: ShortcutProfile,
   shortcut: Shortcut,
   index: number,
@@ -41,7 +32,7 @@ export function restoreShortcut(
     const originalMap = original.penButtons.find(({ button }) => button === map.button);
     return map.action === 'none' && originalMap?.shortcutId === shortcut.id ? originalMap : map;
   });
-  return moveShortcut({ ...profile, penButtons }, shortcut, index);
+  return insertShortcut({ ...profile, penButtons }, shortcut, index);
 }
 
 export function assignPenButton(

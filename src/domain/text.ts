@@ -15,3 +15,9 @@ export function validateLength(text: string, maxLength: number): LengthError | n
   if (characterCount === 0) return 'empty';
   return characterCount > maxLength ? 'tooLong' : null;
 }
+
+/** Returns a form of `text` that is equal for texts that differ only in case, width or spacing. */
+export function foldCase(text: string): string {
+  // Upper case also equates "ß" with "ss" and both forms of the Greek sigma.
+  return normalizeText(text).normalize('NFKC').toUpperCase();
+}

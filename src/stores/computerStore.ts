@@ -1,10 +1,13 @@
 import type { SessionCredentials } from '@nibwire/protocol';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { computerSchema, type Computer } from '@/domain/computer';
+import { deduplicateAddresses } from '@/domain/address';
+import type { Computer } from '@/domain/computer';
 import type { ComputerRepository } from '@/services/database/ComputerRepository';
 
 import { commitChange } from './commitChange';
+
+const MAX_SAVED_ADDRESS_COUNT = 8;
 
 type ComputerChange = Partial<
   Pick<Computer, 'name' | 'addresses' | 'lastSource' | 'lastUsedAt' | 'toolbarPosition'>
@@ -64,7 +67,12 @@ export async function createComputerStore(
       async updateComputer(id, change) {
         const previous = get().findComputer(id);
         if (!previous) return false;
-        const computer = computerSchema.parse({ ...previous, ...change });
+        const addresses = deduplicateAddresses(change.addresses ?? previous.addresses);
+        const computer = {
+          ...previous,
+          ...change,
+          addresses: addresses.slice(0, MAX_SAVED_ADDRESS_COUNT),
+        };
         return commitComputers([...listOtherComputers(computer), computer], () =>
           repository.saveComputer(computer),
         );

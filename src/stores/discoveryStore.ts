@@ -56,7 +56,7 @@ export function createDiscoveryStore(
   services.network.subscribe((network) => {
     const previous = store.getState().network;
     if (network.type === previous?.type && network.ipAddress === previous.ipAddress) return;
-    store.setState({ network });
+    store.setState({ network, discoveredComputers: [] });
     restartSearch();
   });
 

@@ -2,15 +2,12 @@ import type { SourceRef } from '@nibwire/protocol';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { SessionController, SessionSnapshot } from '@/api/types';
-import { deduplicateAddresses } from '@/domain/address';
 import type { Computer } from '@/domain/computer';
 import type { ComputerRepository } from '@/services/database/ComputerRepository';
 import type { Unsubscribe } from '@/services/types';
 
 import type { ComputerState } from './computerStore';
 import type { DiscoveryState } from './discoveryStore';
-
-const MAX_SAVED_ADDRESS_COUNT = 8;
 
 export interface SessionState extends SessionSnapshot {
   /** Opens the last source of `computer`. A missing key ends the session as `keyRefused`. */
@@ -78,10 +75,9 @@ export function createSessionStore({
   function saveLastUse({ computerId, address }: SessionSnapshot): void {
     const computer = findComputer(computerId);
     if (!computer || !address) return;
-    const addresses = deduplicateAddresses([address, ...listAddresses(computer)]);
     void updateComputer(computer.id, {
       lastUsedAt: new Date().toISOString(),
-      addresses: addresses.slice(0, MAX_SAVED_ADDRESS_COUNT),
+      addresses: [address, ...listAddresses(computer)],
     });
   }
 

@@ -12,7 +12,7 @@ const VARIANTS = {
   plain: { background: '', color: 'secondary' },
 } satisfies Record<string, { background: string; color: TextColor }>;
 
-interface ButtonProps {
+export interface ButtonProps {
   label: string;
   onPress: () => void;
   variant?: keyof typeof VARIANTS;

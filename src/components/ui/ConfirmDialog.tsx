@@ -1,9 +1,7 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
-import { Button } from './Button';
 import { Dialog, type DialogProps } from './Dialog';
+import { DialogActions } from './DialogActions';
 
 interface ConfirmDialogProps extends Omit<DialogProps, 'children'> {
   confirmLabel: string;
@@ -16,18 +14,14 @@ export function ConfirmDialog({
   onConfirm,
   ...dialogProps
 }: ConfirmDialogProps): ReactNode {
-  const { t } = useTranslation();
   return (
     <Dialog {...dialogProps}>
-      <View className="flex-row flex-wrap gap-2">
-        <Button
-          variant="secondary"
-          label={t('cancel')}
-          onPress={dialogProps.onClose}
-          className="grow"
-        />
-        <Button variant="danger" label={confirmLabel} onPress={onConfirm} className="grow" />
-      </View>
+      <DialogActions
+        variant="danger"
+        label={confirmLabel}
+        onPress={onConfirm}
+        onCancel={dialogProps.onClose}
+      />
     </Dialog>
   );
 }

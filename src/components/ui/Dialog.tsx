@@ -9,10 +9,14 @@ import { useWindowClass } from '@/hooks/useWindowClass';
 import { Overlay } from './Overlay';
 import { Text } from './Text';
 
+const COMPACT_WIDTH = 640;
+
 export interface DialogProps {
   isVisible: boolean;
   title: string;
   message?: string;
+  /** A wide dialog without its title and message, for the space above a keyboard. */
+  isCompact?: boolean;
   onClose: () => void;
   /** Called after the exit animation. */
   onHidden?: () => void;
@@ -24,12 +28,14 @@ export function Dialog({
   isVisible,
   title,
   message,
+  isCompact = false,
   onClose,
   onHidden,
   children,
 }: DialogProps): ReactNode {
   const insets = useSafeAreaInsets();
   const { isWide } = useWindowClass();
+  const width = isWide ? 400 : 320;
   const transition = useOverlayTransition(isVisible, onHidden);
   const { progress } = transition;
   const fadeStyle = useAnimatedStyle(() => ({
@@ -45,23 +51,28 @@ export function Dialog({
         style={{ marginTop: insets.top, marginBottom: insets.bottom }}
       >
         <Animated.View
-          style={[{ width: isWide ? 400 : 320, maxWidth: '100%', flexShrink: 1 }, fadeStyle]}
+          style={[
+            { width: isCompact ? COMPACT_WIDTH : width, maxWidth: '100%', flexShrink: 1 },
+            fadeStyle,
+          ]}
         >
           <ScrollView
             keyboardShouldPersistTaps="handled"
             className="rounded-lg border border-hairline bg-raised"
-            contentContainerClassName="gap-4 p-5"
+            contentContainerClassName={isCompact ? 'p-3' : 'gap-4 p-5'}
           >
-            <View className="gap-2">
-              <Text role="heading" variant="title">
-                {title}
-              </Text>
-              {message !== undefined && (
-                <Text variant="caption" color="secondary">
-                  {message}
+            {!isCompact && (
+              <View className="gap-2">
+                <Text role="heading" variant="title">
+                  {title}
                 </Text>
-              )}
-            </View>
+                {message !== undefined && (
+                  <Text variant="caption" color="secondary">
+                    {message}
+                  </Text>
+                )}
+              </View>
+            )}
             {children}
           </ScrollView>
         </Animated.View>

@@ -6,6 +6,7 @@ import { ListRow } from './ListRow';
 interface RadioRowProps {
   title: string;
   subtitle?: string;
+  value?: string;
   icon?: IconName;
   isSelected: boolean;
   onPress: () => void;

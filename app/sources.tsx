@@ -1,0 +1,1 @@
+export { SourcePickSheet as default } from '@/components/sources/SourcePickSheet';
