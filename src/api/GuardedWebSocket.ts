@@ -1,4 +1,4 @@
-import { NodeWebSocket } from 'socket.io-client';
+import { NodeWebSocket } from 'engine.io-client';
 
 /**
  * Socket.IO's default WebSocket transport, which despite its name uses the runtime's own WebSocket

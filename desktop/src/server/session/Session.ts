@@ -94,6 +94,7 @@ export class Session {
       default:
         if (this.backlogDetector.hasBacklog()) return this.connection.close();
         this.injectInput(message);
+        if (message.event !== 'pen') frameStream.notifyInput();
         return onInput(message);
     }
   }
