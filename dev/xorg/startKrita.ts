@@ -7,7 +7,7 @@ import type { XorgDesktop } from './XorgDesktop';
 
 export const PAINTING_SIZE = { width: 1200, height: 800 };
 
-/** Opens an empty painting, maximised. */
+/** Opens an empty painting, in a window that is smaller than the screen. */
 export async function startKrita(desktop: XorgDesktop): Promise<DrawingApplication> {
   const settingsDirectory = path.join(desktop.homeDirectory, '.config');
   await mkdir(settingsDirectory, { recursive: true });

@@ -3,8 +3,9 @@ import { clamp, type Point, type Rectangle } from '@nibwire/protocol';
 import type { TouchscreenDevice } from '../platform/types';
 import type { ActiveGesture, GestureTotals } from './types';
 
-/** Small enough that both contacts start in the same pane of the application. Desktop units. */
-const START_RADIUS = 60;
+// In desktop units. Krita ignores each contact's first 16 px, which in a smaller circle is much of
+// the gesture; in a larger one a contact would start outside the application's canvas.
+const START_RADIUS = 120;
 
 /** In a small source the contacts start closer, so that they can still spread by this factor. */
 const MIN_SCALE_RANGE = 3;

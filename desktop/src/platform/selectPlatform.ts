@@ -1,6 +1,8 @@
 import { StartupError } from '../StartupError';
 import { createLinuxCapturer, createLinuxPlatform } from './linux';
+import { createMacosCapturer, createMacosPlatform } from './macos';
 import type { Platform, ScreenCapturer } from './types';
+import { createWindowsCapturer, createWindowsPlatform } from './windows';
 
 interface PlatformFactories {
   createPlatform(): Platform;
@@ -8,7 +10,9 @@ interface PlatformFactories {
 }
 
 const FACTORIES: Partial<Record<NodeJS.Platform, PlatformFactories>> = {
+  darwin: { createPlatform: createMacosPlatform, createCapturer: createMacosCapturer },
   linux: { createPlatform: createLinuxPlatform, createCapturer: createLinuxCapturer },
+  win32: { createPlatform: createWindowsPlatform, createCapturer: createWindowsCapturer },
 };
 
 export function createPlatform(): Platform {
