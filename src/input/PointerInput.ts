@@ -1,4 +1,4 @@
-import { createNanoEvents, type Emitter } from 'nanoevents';
+import { createNanoEvents } from 'nanoevents';
 
 import { DeferredReleases } from './DeferredReleases';
 import { FingerTracker } from './FingerTracker';
@@ -17,8 +17,7 @@ import type { PointerInputEvents, PointerInputOptions, RawPointerEvent } from '.
  * priority over fingers.
  */
 export class PointerInput {
-  private readonly emitter = createNanoEvents<PointerInputEvents>();
-  readonly events: Pick<Emitter<PointerInputEvents>, 'on'> = this.emitter;
+  readonly events = createNanoEvents<PointerInputEvents>();
 
   private readonly proximity = new StylusProximity(() => this.handleStylusExit());
   private readonly holdReleases = new DeferredReleases(() => this.proximity.isInRange);
@@ -31,7 +30,7 @@ export class PointerInput {
   private hasReportedStylusContact = false;
 
   constructor(options: PointerInputOptions) {
-    const context = { ...options, emitter: this.emitter };
+    const context = { ...options, emitter: this.events };
     const gestureRouter = new GestureRouter(context);
     this.sampler = new PenSampler(context);
     this.buttons = new PenButtons(context);
@@ -83,7 +82,7 @@ export class PointerInput {
 
     if (phase === 'down' && isStylus(update) && !this.hasReportedStylusContact) {
       this.hasReportedStylusContact = true;
-      this.emitter.emit('firstStylusContact');
+      this.events.emit('firstStylusContact');
     }
   }
 

@@ -1,0 +1,15 @@
+import type { Size } from '@nibwire/protocol';
+import { useState } from 'react';
+import type { LayoutChangeEvent } from 'react-native';
+
+/** Returns a view's size, null before its first layout, and the `onLayout` that measures it. */
+export function useViewSize(): [Size | null, (event: LayoutChangeEvent) => void] {
+  const [size, setSize] = useState<Size | null>(null);
+
+  function handleLayout({ nativeEvent }: LayoutChangeEvent): void {
+    const { width, height } = nativeEvent.layout;
+    setSize(width > 0 && height > 0 ? { width, height } : null);
+  }
+
+  return [size, handleLayout];
+}
