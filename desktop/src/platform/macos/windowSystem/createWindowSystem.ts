@@ -9,11 +9,13 @@ export function createWindowSystem(api: NativeApi): WindowSystem {
     listDisplays: () => listDisplays(api),
 
     listWindows() {
+      const visibleWindows = queryWindows(api, WindowListOption.onScreen);
+      const visibleIds = new Set(visibleWindows.map(({ id }) => id));
       // Applications keep untitled windows off screen for their own use.
-      const minimizedWindows = queryWindows(api, WindowListOption.all).filter(
-        ({ isMinimized, title }) => isMinimized && title !== '',
+      const otherWindows = queryWindows(api, WindowListOption.all).filter(
+        ({ id, title }) => !visibleIds.has(id) && title !== '',
       );
-      return [...queryWindows(api, WindowListOption.onScreen), ...minimizedWindows];
+      return [...visibleWindows, ...otherWindows];
     },
 
     findWindow: (windowId) => queryWindow(api, windowId),

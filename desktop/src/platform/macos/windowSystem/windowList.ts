@@ -20,6 +20,9 @@ const NORMAL_WINDOW_LAYER = 0;
 /** In points. Smaller windows are title bar accessories and placeholders. */
 const MIN_WINDOW_SIDE = 50;
 
+/** Their overlays, such as Stage Manager's, are on the normal layer too. */
+const SYSTEM_PROCESS_NAMES = ['Window Server', 'WindowManager'];
+
 const ALL_SPACES_MASK = 7;
 
 function readBounds(api: NativeApi, dictionary: Reference | null): Rectangle {
@@ -58,11 +61,12 @@ function readWindow(api: NativeApi, pool: ReleasePool, description: Reference): 
   const isOpen = isOnScreen
     ? readNumber(api, getValue('kCGWindowAlpha')) > 0
     : belongsToSpace(api, pool, windowNumber);
-  if (!isOpen) return null;
+  const applicationName = readString(api, getValue('kCGWindowOwnerName'));
+  if (!isOpen || SYSTEM_PROCESS_NAMES.includes(applicationName)) return null;
   return {
     id: String(readNumber(api, windowNumber)),
     title: readString(api, getValue('kCGWindowName')),
-    applicationName: readString(api, getValue('kCGWindowOwnerName')),
+    applicationName,
     processId: readNumber(api, getValue('kCGWindowOwnerPID')),
     bounds,
     isMinimized: !isOnScreen,

@@ -1,0 +1,34 @@
+import type { ObjectHeap } from './ObjectHeap';
+import type { FakeFunctions, MacState } from './types';
+
+export function createFakeSystemServices(state: MacState, heap: ObjectHeap): FakeFunctions {
+  let assertionId = 0;
+  return {
+    AXIsProcessTrusted: () => state.isAccessibilityGranted,
+    AXIsProcessTrustedWithOptions(options) {
+      const prompt = heap.getValue<Record<string, string>>(options).kAXTrustedCheckOptionPrompt;
+      if (prompt === 'kCFBooleanTrue') state.userPrompts.push('accessibility prompt');
+      return state.isAccessibilityGranted;
+    },
+    CGPreflightScreenCaptureAccess: () => state.screenRecording === 'granted',
+    CGRequestScreenCaptureAccess() {
+      state.userPrompts.push('screen recording prompt');
+      return state.screenRecording === 'granted';
+    },
+    LSOpenCFURLRef(url) {
+      state.userPrompts.push(heap.getValue(url));
+      return 0;
+    },
+    IOPMAssertionCreateWithName(type, _level, _name, output) {
+      output[0] = ++assertionId;
+      state.powerAssertions.set(assertionId, heap.getValue(type));
+      return 0;
+    },
+    IOPMAssertionRelease(releasedId) {
+      state.powerAssertions.delete(releasedId);
+      return 0;
+    },
+    SCDynamicStoreCopyComputerName: () =>
+      state.computerName ? heap.createObject(state.computerName) : null,
+  };
+}
