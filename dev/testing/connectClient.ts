@@ -8,7 +8,7 @@ import { FakeNetworkMonitor } from './FakeNetworkMonitor';
 import { getLoopbackAddress } from './getLoopbackAddress';
 import { nodeCrypto } from './nodeCrypto';
 
-interface ClientOptions {
+export interface ClientOptions {
   credentials: SessionCredentials;
   /** A loopback port: the companion's, or a proxy's. */
   port: number;

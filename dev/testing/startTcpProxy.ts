@@ -5,7 +5,7 @@ import { ProxyPipe, type LinkShape } from './ProxyPipe';
 
 const LOOPBACK_HOST = '127.0.0.1';
 
-interface ProxyOptions {
+export interface ProxyOptions {
   shape?: LinkShape;
   /** Observes the traffic as it enters the proxy. */
   onData?: (data: Buffer, direction: 'toServer' | 'toClient') => void;

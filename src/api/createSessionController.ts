@@ -1,5 +1,6 @@
 import { MAX_SAMPLE_COUNT, MAX_TEXT_LENGTH, type CryptoProvider } from '@nibwire/protocol';
 
+import { splitIntoChunks } from '@/domain/splitIntoChunks';
 import type { AppLifecycle, LifecycleEvent, NetworkMonitor, NetworkState } from '@/services/types';
 
 import { ClientSession, type SessionSettings } from './ClientSession';
@@ -85,7 +86,7 @@ export function createSessionController({
 
     sendPenSamples(message) {
       const link = session?.supervisor.getEstablishedLink();
-      for (const samples of splitIntoBatches(message.samples, MAX_SAMPLE_COUNT)) {
+      for (const samples of splitIntoChunks(message.samples, MAX_SAMPLE_COUNT)) {
         link?.sendMessage('pen', { ...message, samples });
       }
     },
@@ -95,7 +96,7 @@ export function createSessionController({
     typeText(text) {
       const link = session?.supervisor.getEstablishedLink();
       if (!link) return false;
-      for (const codePoints of splitIntoBatches(Array.from(text), MAX_TEXT_CODE_POINT_COUNT)) {
+      for (const codePoints of splitIntoChunks(Array.from(text), MAX_TEXT_CODE_POINT_COUNT)) {
         link.sendMessage('text', { text: codePoints.join('') });
       }
       return true;
@@ -118,12 +119,4 @@ export function createSessionController({
       settings.frameSink = frameSink;
     },
   };
-}
-
-function splitIntoBatches<Item>(items: Item[], maxItemCount: number): Item[][] {
-  const batches: Item[][] = [];
-  for (let index = 0; index < items.length; index += maxItemCount) {
-    batches.push(items.slice(index, index + maxItemCount));
-  }
-  return batches;
 }

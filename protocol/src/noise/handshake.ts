@@ -33,8 +33,7 @@ export interface PendingHandshake {
 export function initiateHandshake(options: HandshakeOptions): PendingHandshake {
   const { crypto, payload = new Uint8Array() } = options;
   const state = createState(options);
-  const secretKey = crypto.getRandomBytes(KEY_BYTE_COUNT);
-  const publicKey = x25519.getPublicKey(secretKey);
+  const { secretKey, publicKey } = generateKeyPair(crypto);
   mixEphemeralKey(state, publicKey, options);
 
   return {
@@ -61,8 +60,7 @@ export function respondToHandshake(
   mixEphemeralKey(state, remoteKey, options);
   const remotePayload = state.decryptAndHash(request.subarray(KEY_BYTE_COUNT));
 
-  const secretKey = crypto.getRandomBytes(KEY_BYTE_COUNT);
-  const publicKey = x25519.getPublicKey(secretKey);
+  const { secretKey, publicKey } = generateKeyPair(crypto);
   mixEphemeralKey(state, publicKey, options);
   state.mixKey(x25519.getSharedSecret(secretKey, remoteKey));
   const response = concatBytes(publicKey, state.encryptAndHash(payload));
@@ -71,6 +69,12 @@ export function respondToHandshake(
     response,
     result: { sendCipher, receiveCipher, handshakeHash: state.handshakeHash, remotePayload },
   };
+}
+
+function generateKeyPair(crypto: CryptoProvider): { secretKey: Uint8Array; publicKey: Uint8Array } {
+  const secretKey = crypto.getRandomBytes(KEY_BYTE_COUNT);
+  // `getPublicKey` builds a table on its first call, which takes as long as 40 multiplications.
+  return { secretKey, publicKey: x25519.scalarMult(secretKey, x25519.GuBytes) };
 }
 
 function createState({ crypto, prologue, preSharedKey }: HandshakeOptions): SymmetricState {
