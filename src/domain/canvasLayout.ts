@@ -1,0 +1,53 @@
+import { intersectRectangles, type Rectangle } from '@nibwire/protocol';
+
+import type { ToolbarPosition } from './computer';
+import type { ToolbarContent } from './toolbarLayout';
+import { getAreaBesideToolbar, placeToolbar, type ToolbarPlacement } from './toolbarPlacement';
+
+const MARGIN = 8;
+const MAX_CHIP_SIZE = { width: 160, height: 48 };
+
+interface CanvasLayoutOptions {
+  /** The part of the view that no cutout or system bar covers. */
+  safeArea: Rectangle;
+  content: ToolbarContent;
+  toolbarPosition: ToolbarPosition | null;
+  fitBesideToolbar: boolean;
+}
+
+/** In dp from the view's top-left corner. */
+export interface CanvasLayout {
+  toolbar: ToolbarPlacement;
+  /** Contains the toolbar in every position. */
+  toolbarArea: Rectangle;
+  /** Contains the whole picture when it is not zoomed. */
+  fitArea: Rectangle;
+  /** Has a chip in each top corner, and notices below them. */
+  chipArea: Rectangle;
+}
+
+export function layOutCanvas(options: CanvasLayoutOptions): CanvasLayout {
+  const { safeArea, content, toolbarPosition, fitBesideToolbar } = options;
+  const toolbarArea = {
+    x: safeArea.x + MARGIN,
+    y: safeArea.y + MARGIN,
+    width: safeArea.width - 2 * MARGIN,
+    height: safeArea.height - 2 * MARGIN,
+  };
+  const toolbar = placeToolbar(toolbarArea, content, toolbarPosition);
+  const isBesideToolbar = fitBesideToolbar && !toolbar.position.folded;
+  return {
+    toolbar,
+    toolbarArea,
+    fitArea: isBesideToolbar ? getAreaBesideToolbar(safeArea, toolbar, MARGIN) : safeArea,
+    chipArea: coversChip(toolbar.bounds, toolbarArea)
+      ? getAreaBesideToolbar(toolbarArea, toolbar, MARGIN)
+      : toolbarArea,
+  };
+}
+
+function coversChip(toolbarBounds: Rectangle, area: Rectangle): boolean {
+  return [area.x, area.x + area.width - MAX_CHIP_SIZE.width].some(
+    (x) => intersectRectangles(toolbarBounds, { x, y: area.y, ...MAX_CHIP_SIZE }) !== null,
+  );
+}
