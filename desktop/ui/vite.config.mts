@@ -7,6 +7,6 @@ import { defineConfig } from 'vite';
 export default defineConfig({
   plugins: [react()],
   css: {
-    postcss: { plugins: [tailwindcss(path.join(import.meta.dirname, 'tailwind.config.ts'))] },
+    postcss: { plugins: [tailwindcss(path.join(import.meta.dirname, 'tailwind.config.js'))] },
   },
 });

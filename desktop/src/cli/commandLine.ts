@@ -1,4 +1,4 @@
-import { isIP } from 'node:net';
+import { isIP, isIPv4, SocketAddress } from 'node:net';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
 
@@ -84,7 +84,8 @@ function parseHost(text: string): string {
   if (!isIP(host)) {
     throw new StartupError(`--host must be an IP address of this computer, not "${text}".`);
   }
-  return host;
+  // The canonical form, in which the OS lists the addresses of its interfaces.
+  return new SocketAddress({ address: host, family: isIPv4(host) ? 'ipv4' : 'ipv6' }).address;
 }
 
 function parsePort(optionName: string, text: string): number {

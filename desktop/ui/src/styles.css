@@ -22,7 +22,7 @@
 @font-face {
   font-family: 'JetBrains Mono';
   font-feature-settings: 'calt' off;
-  src: url('@expo-google-fonts/jetbrains-mono/500Medium/JetBrainsMono_500Medium.ttf');
+  src: url('@expo-google-fonts/jetbrains-mono/600SemiBold/JetBrainsMono_600SemiBold.ttf');
 }
 
 @layer base {
