@@ -1,4 +1,5 @@
 import path from 'node:path';
+import type { Worker } from 'node:worker_threads';
 
 import { pino } from 'pino';
 import createPrettyStream from 'pino-pretty';
@@ -18,8 +19,10 @@ import { createWorkerFrameStream } from './stream/createWorkerFrameStream';
 // The bundle keeps this relative path.
 const PAGE_DIRECTORY = path.join(__dirname, '../ui/dist');
 
-export interface DesktopAppOptions {
+interface DesktopAppOptions {
   createPlatform: () => Platform | Promise<Platform>;
+  /** Default: a worker that captures the screen of this OS. */
+  createStreamWorker?: () => Worker;
   /** Accepted in addition to APP_ORIGIN. */
   additionalOrigins: string[];
 }
@@ -43,14 +46,14 @@ export async function runDesktopApp(options: DesktopAppOptions): Promise<void> {
 }
 
 async function startInstance(
-  { createPlatform, additionalOrigins }: DesktopAppOptions,
+  { createPlatform, createStreamWorker, additionalOrigins }: DesktopAppOptions,
   commandLine: CommandLine,
 ): Promise<{ pageLink: string }> {
   const { configurationDirectory, host, port, adbServerPort } = commandLine;
   const logger = pino(createPrettyStream({ destination: process.stdout, ignore: 'pid,hostname' }));
   const companion = await startCompanion({
     platform: await createPlatform(),
-    frameStream: createWorkerFrameStream(),
+    frameStream: createWorkerFrameStream(createStreamWorker),
     configurationDirectory,
     host,
     port,
