@@ -40,6 +40,19 @@ export class App {
     return this.page.getByRole('button', { name: `${name},` });
   }
 
+  async openComputerMenu(name: string) {
+    await this.getComputerCard(name).hover();
+    await this.page.mouse.down();
+    await expect(this.getButton('Rename')).toBeVisible();
+    await this.page.mouse.up();
+  }
+
+  async submitAddress(address: string) {
+    await this.getButton('Add by address').click();
+    await this.page.getByRole('textbox', { name: 'Address' }).fill(address);
+    await this.getButton('Continue').click();
+  }
+
   async openTab(name: 'Connect' | 'Shortcuts' | 'Settings') {
     await this.page.getByRole('tab', { name }).click();
   }

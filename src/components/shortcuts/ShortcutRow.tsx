@@ -39,6 +39,7 @@ export function ShortcutRow({
       <Pressable
         role="button"
         aria-label={t('list.reorder', { label })}
+        aria-selected={isDragged}
         onPressIn={onDragStart}
         // A screen reader cannot drag, so it opens the form, which has Move up and Move down.
         accessibilityActions={[{ name: 'activate' }]}
