@@ -11,7 +11,7 @@ import type { Application } from './types';
 const PAGE_COLOR = '#ffffff';
 const INK_COLOR = '#1e3a8a';
 const HEADING_COLOR = '#18181b';
-const BODY_COLOR = '#5b5b66';
+const BODY_COLOR = '#45454f';
 
 const TEXT_X = 68;
 const PAGE: Rectangle = { x: 24, y: 68, width: 532, height: 708 };

@@ -6,6 +6,7 @@ import {
   uniteRectangles,
 } from '@nibwire/protocol';
 
+import { fillCircle } from './drawing';
 import { createSquare } from './geometry';
 
 interface Segment {
@@ -18,6 +19,22 @@ interface Segment {
 interface Stroke {
   color: string;
   segments: Segment[];
+}
+
+function drawSegment(context: SKRSContext2D, segment: Segment, color: string): void {
+  const { start, end, lineWidth } = segment;
+  // A line of zero length draws nothing, not even its caps.
+  if (start.x === end.x && start.y === end.y) {
+    fillCircle(context, end, lineWidth / 2, color);
+    return;
+  }
+  context.strokeStyle = color;
+  context.lineWidth = lineWidth;
+  context.lineCap = 'round';
+  context.beginPath();
+  context.moveTo(start.x, start.y);
+  context.lineTo(end.x, end.y);
+  context.stroke();
 }
 
 /** Strokes of varying width, with an undo history. */
@@ -51,16 +68,9 @@ export class InkLayer {
   }
 
   drawStrokes(context: SKRSContext2D, region: Rectangle): void {
-    context.lineCap = 'round';
     for (const { color, segments } of this.strokes) {
-      context.strokeStyle = color;
-      for (const { start, end, lineWidth, bounds } of segments) {
-        if (!intersectRectangles(bounds, region)) continue;
-        context.lineWidth = lineWidth;
-        context.beginPath();
-        context.moveTo(start.x, start.y);
-        context.lineTo(end.x, end.y);
-        context.stroke();
+      for (const segment of segments) {
+        if (intersectRectangles(segment.bounds, region)) drawSegment(context, segment, color);
       }
     }
   }

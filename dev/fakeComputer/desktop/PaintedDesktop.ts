@@ -2,6 +2,7 @@ import type { SKRSContext2D } from '@napi-rs/canvas';
 import { type KeyCode, type Point, type Rectangle } from '@nibwire/protocol';
 
 import type { DesktopWindow, PenEvent } from '../../../desktop/src/platform/types';
+import { roundOutward } from '../../../desktop/src/stream/rectangles';
 import type { FakePlatform } from '../createFakePlatform';
 import type { GestureEvent } from '../FakeInputDevices';
 import { DOCUMENT_WINDOW, FAKE_DISPLAY, PAINT_WINDOW } from '../layout';
@@ -9,7 +10,7 @@ import { DocumentApplication } from './DocumentApplication';
 import { drawBackground } from './drawBackground';
 import { coversRegion, drawWindow } from './drawWindow';
 import { Framebuffer } from './Framebuffer';
-import { containsPoint, roundRectangleOutward, subtractPoints } from './geometry';
+import { containsPoint, subtractPoints } from './geometry';
 import { getViewChange } from './getViewChange';
 import { PaintApplication } from './PaintApplication';
 import type { Application } from './types';
@@ -99,8 +100,9 @@ export class PaintedDesktop {
     const application = window && this.applications.get(window.id);
     const region = application && handleInput(application, window.bounds);
     if (!region) return;
-    const { x, y } = window.bounds;
-    this.invalidateRegion(roundRectangleOutward({ ...region, x: region.x + x, y: region.y + y }));
+    const x = window.bounds.x + region.x;
+    const y = window.bounds.y + region.y;
+    this.invalidateRegion(roundOutward({ x, y }, { x: x + region.width, y: y + region.height }));
   }
 
   private focusWindowAt(position: Point): void {

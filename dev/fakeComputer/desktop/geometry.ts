@@ -17,11 +17,3 @@ export function containsRectangle(outer: Rectangle, inner: Rectangle): boolean {
   const bottomRight = { x: inner.x + inner.width, y: inner.y + inner.height };
   return containsPoint(outer, inner) && containsPoint(outer, bottomRight);
 }
-
-export function roundRectangleOutward(rectangle: Rectangle): Rectangle {
-  const x = Math.floor(rectangle.x);
-  const y = Math.floor(rectangle.y);
-  const width = Math.ceil(rectangle.x + rectangle.width) - x;
-  const height = Math.ceil(rectangle.y + rectangle.height) - y;
-  return { x, y, width, height };
-}
