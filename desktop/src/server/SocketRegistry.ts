@@ -40,7 +40,7 @@ export class SocketRegistry {
   }
 
   closeAllSockets(): void {
-    this.sockets.forEach(scheduleSocketDestruction);
+    this.sockets.forEach((socket) => socket.destroy());
   }
 
   private isAtLimit(remoteAddress: string | undefined): boolean {

@@ -28,6 +28,10 @@ export type PenSample = z.infer<typeof penSampleSchema>;
 export type PenPhase = PenSample['phase'];
 export type PenTool = PenSample['tool'];
 
+export function isInContact({ phase }: PenSample): boolean {
+  return phase === 'down' || phase === 'move';
+}
+
 export const penMessageSchema = z.object({
   /** The companion logs `testPad` samples and does not inject them. */
   target: z.enum(['source', 'testPad']),
