@@ -14,10 +14,7 @@ export function useStatusActions(computer: Computer): Record<StatusAction, () =>
 
   return {
     retry: () => connect(computer),
-    pairAgain() {
-      router.dismissTo('/');
-      openPairing(computer);
-    },
+    pairAgain: () => openPairing(computer),
     bringToFront() {
       const { source } = sessionController.getSnapshot();
       if (source) sessionController.setSource(source.source);
