@@ -1,5 +1,4 @@
 import { randomUUID } from 'expo-crypto';
-import { openDatabaseAsync } from 'expo-sqlite';
 import type { ReactNode } from 'react';
 
 import { AppRoot } from '@/AppRoot';
@@ -10,6 +9,7 @@ import {
   browserLifecycle,
   createFakeNetworkMonitor,
   fakeSecureStorage,
+  openPreviewDatabase,
 } from './browserServices';
 import { createFakeDiscovery } from './createFakeDiscovery';
 import { createPreviewGraphics } from './graphics';
@@ -20,7 +20,7 @@ const scenario = new URLSearchParams(location.search).get('scenario');
 const services: AppServices = {
   deviceName: 'Browser preview',
   createId: randomUUID,
-  openDatabase: () => openDatabaseAsync('nibwire.db'),
+  openDatabase: openPreviewDatabase,
   secureStorage: fakeSecureStorage,
   crypto: browserCrypto,
   discovery: createFakeDiscovery(scenario),

@@ -1,0 +1,40 @@
+import { expect, test } from '../support/fixtures';
+import { saveScreenshot } from '../support/saveScreenshot';
+
+test('Source Pick', async ({ app, computer, page }) => {
+  await app.pairWith(computer);
+  await expect(page.getByRole('radio', { checked: true })).toBeVisible();
+  await saveScreenshot(page, 'sources');
+});
+
+test('Source Pick with 200 windows', async ({ app, computer, page }) => {
+  for (let index = 0; index < 200; index += 1) {
+    const title = `Chapter ${index}: ${'a very long window title, '.repeat(8)}`;
+    computer.platform.windowSystem.addWindow({ id: `window-${index}`, title });
+  }
+  await app.pairWith(computer);
+  await page.getByLabel('Search').fill('chapter');
+  await saveScreenshot(page, 'sources-many');
+
+  await page.getByLabel('Search').fill('invoice');
+  await saveScreenshot(page, 'sources-no-matches');
+});
+
+test('Source Pick without a list', async ({ app, computer, page }) => {
+  let isLinkSilent = false;
+  await page.routeWebSocket(/socket\.io/, (socket) => {
+    socket.connectToServer().onMessage((message) => isLinkSilent || socket.send(message));
+  });
+  computer.platform.windowSystem.closeWindow('paint');
+  computer.platform.windowSystem.closeWindow('document');
+  await app.pairWith(computer);
+  await expect(app.getHeading('No open windows')).toBeVisible();
+  await saveScreenshot(page, 'sources-empty');
+
+  isLinkSilent = true;
+  await app.getButton('Refresh').click();
+  await saveScreenshot(page, 'sources-loading');
+
+  await expect(app.getHeading('Couldn’t get the list')).toBeVisible();
+  await saveScreenshot(page, 'sources-failed');
+});
