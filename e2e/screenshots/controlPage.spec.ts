@@ -1,16 +1,15 @@
 import { pairDevice } from '../../dev/testing/pairDevice';
 import { drawWave, test } from '../support/controlPage';
+import { saveScreenshot } from '../support/saveScreenshot';
 
 const LONG_NAME = 'Wolfeschlegelsteinhausenbergerdorff-Tab9';
 
 // Each test leaves the page in one state, which its title names.
-test.afterEach(async ({ page }, { project, title }) => {
+test.afterEach(async ({ page, viewport }, { title }) => {
   await page.evaluate(() => document.fonts.ready);
-  await page.screenshot({
-    path: `screenshots/${project.name.replace('screenshots-', '')}/control-${title}.png`,
-    fullPage: !(await page.getByRole('dialog').isVisible()),
-    animations: 'disabled',
-  });
+  const height = await page.evaluate(() => document.documentElement.scrollHeight);
+  await page.setViewportSize({ width: viewport.width, height });
+  await saveScreenshot(page, `control-${title}`);
 });
 
 async function openHelpTopics(page) {

@@ -1,4 +1,4 @@
-import { getResponder, type Responder } from '@homebridge/ciao';
+import { type CiaoService, getResponder, type Responder } from '@homebridge/ciao';
 import { type HostInfo, MDNS_SERVICE_TYPE } from '@nibwire/protocol';
 import type { Logger } from 'pino';
 
@@ -6,7 +6,7 @@ import type { NetworkAddress } from './types';
 
 /** Announces the companion on each interface, with the addresses of that interface. */
 export class MdnsAnnouncer {
-  private responder: Responder | null = null;
+  private announcement: { responder: Responder; service: CiaoService } | null = null;
   private pendingUpdate = Promise.resolve();
 
   constructor(
@@ -18,25 +18,28 @@ export class MdnsAnnouncer {
   /** An empty list withdraws the announcement and closes every mDNS socket. */
   setAddresses(addresses: NetworkAddress[]): Promise<void> {
     this.pendingUpdate = this.pendingUpdate
-      .then(() => this.stopResponder())
-      .then(() => this.startResponder(addresses))
-      .catch((error: unknown) => this.logger.warn({ err: error }, 'mDNS announcement failed'));
+      .then(() => this.stopAnnouncement())
+      .then(() => this.startAnnouncement(addresses))
+      .catch((error: unknown) => this.logFailure(error));
     return this.pendingUpdate;
   }
 
-  private async stopResponder(): Promise<void> {
-    const { responder } = this;
-    this.responder = null;
-    await responder?.shutdown();
+  private async stopAnnouncement(): Promise<void> {
+    if (!this.announcement) return;
+    const { responder, service } = this.announcement;
+    this.announcement = null;
+    // `shutdown` alone rejects, with its sockets open, when the goodbye's interface is gone.
+    await service.destroy();
+    await responder.shutdown();
   }
 
-  private async startResponder(addresses: NetworkAddress[]): Promise<void> {
+  private startAnnouncement(addresses: NetworkAddress[]): void {
     if (addresses.length === 0) return;
     // ciao's own interface list comes from the output of `arp` and `ip`, and omits VLANs and
     // interfaces without recent traffic.
     const interfaceNames = new Set(addresses.map(({ interfaceName }) => interfaceName));
-    this.responder = getResponder({ interface: [...interfaceNames] });
-    const service = this.responder.createService({
+    const responder = getResponder({ interface: [...interfaceNames] });
+    const service = responder.createService({
       // A computer's name can contain dots or exceed a DNS label, so only the TXT record has it.
       name: `nibwire-${this.hostInfo.hostId}`,
       type: MDNS_SERVICE_TYPE,
@@ -44,6 +47,12 @@ export class MdnsAnnouncer {
       txt: this.hostInfo,
       restrictedAddresses: addresses.map(({ address }) => address),
     });
-    await service.advertise();
+    this.announcement = { responder, service };
+    // Not awaited: it stays pending for as long as its probes cannot be sent.
+    service.advertise().catch((error: unknown) => this.logFailure(error));
+  }
+
+  private logFailure(error: unknown): void {
+    this.logger.warn({ err: error }, 'mDNS announcement failed');
   }
 }

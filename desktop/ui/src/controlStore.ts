@@ -35,7 +35,10 @@ export function connectToCompanion(): void {
     // Enough to resume after sleep. A restarted companion has another port and token.
     reconnectionAttempts: 5,
   });
-  socket.on('state', (state) => setState({ connection: { status: 'connected', state } }));
+  socket.on('state', (state) => {
+    setState({ connection: { status: 'connected', state } });
+    if (!state.connectedDevice) setState({ lastSample: undefined });
+  });
   socket.on('penSamples', (samples) =>
     setState(({ inkSamples }) => ({
       lastSample: samples.at(-1),

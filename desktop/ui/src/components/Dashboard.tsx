@@ -23,11 +23,13 @@ export function Dashboard({ state }: { state: ControlState }): ReactNode {
         {connectedDevice && <ConnectedDeviceCard device={connectedDevice} />}
         {isFirstUse && <GettingStartedCard computerName={hostInfo.name} />}
         <div className="grid grid-cols-1 gap-x-5 gap-y-6 md:grid-cols-2">
-          <div className="space-y-6">
+          <div className="contents flex-col gap-6 md:flex">
             <ComputerSection state={state} />
-            <HelpSection os={hostInfo.os} port={port} />
+            <div className="order-last">
+              <HelpSection os={hostInfo.os} port={port} />
+            </div>
           </div>
-          <div className="space-y-6">
+          <div className="contents flex-col gap-6 md:flex">
             <PairedDevicesSection
               devices={pairedDevices}
               connectedDeviceId={connectedDevice?.deviceId}

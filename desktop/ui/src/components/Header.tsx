@@ -24,25 +24,23 @@ export function Header({ state }: { state: ControlState }): ReactNode {
       <span className="grid size-11 place-items-center rounded-md bg-accent text-background">
         <Icon icon={pencil} />
       </span>
-      <div className="min-w-0 flex-1 basis-24">
+      <div className="min-w-0 flex-1">
         <h1 className="text-xl font-bold">Nibwire</h1>
         <p className="truncate text-sm text-muted">{state.hostInfo.name}</p>
       </div>
-      <div className="flex items-center gap-2">
-        <p
-          role="status"
-          className="flex min-h-9 items-center gap-2 rounded-full border border-hairline px-3 text-sm"
-        >
-          <span className={`size-2 rounded-full ${status.dotClass}`} />
-          {status.label}
-        </p>
-        <ConfirmButton
-          label="Quit"
-          question="Quit Nibwire?"
-          consequence="Your devices stay paired, but cannot connect until you start Nibwire again."
-          onConfirm={() => sendCommand({ type: 'quit' })}
-        />
-      </div>
+      <p
+        role="status"
+        className="flex min-h-9 items-center justify-center gap-2 rounded-full border border-outline px-3 text-sm max-sm:order-last max-sm:w-full"
+      >
+        <span className={`size-2 rounded-full ${status.dotClass}`} />
+        {status.label}
+      </p>
+      <ConfirmButton
+        label="Quit"
+        question="Quit Nibwire?"
+        consequence="Your devices stay paired, but cannot connect until you start Nibwire again."
+        onConfirm={() => sendCommand({ type: 'quit' })}
+      />
     </header>
   );
 }

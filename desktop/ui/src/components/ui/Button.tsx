@@ -9,7 +9,7 @@ const VARIANT_CLASSES = {
 
 const SHAPE_CLASSES = {
   pill: 'min-h-9 rounded-full px-4 text-sm',
-  block: 'min-h-11 rounded-md px-6',
+  block: 'min-h-12 rounded-md px-6',
 };
 
 interface ButtonProps extends Omit<ComponentProps<'button'>, 'className'> {
@@ -17,17 +17,24 @@ interface ButtonProps extends Omit<ComponentProps<'button'>, 'className'> {
   shape?: keyof typeof SHAPE_CLASSES;
 }
 
-/** The `after` element extends the target to at least 48 px. */
+/** The target is 48 px high, also around the smaller pill. */
 export function Button({
   variant = 'secondary',
   shape = 'pill',
+  children,
   ...props
 }: ButtonProps): ReactNode {
   return (
     <button
       type="button"
-      className={`relative shrink-0 font-semibold after:absolute after:inset-x-0 after:top-1/2 after:h-12 after:-translate-y-1/2 enabled:hover:brightness-125 enabled:active:scale-[0.96] disabled:opacity-50 motion-safe:transition ${VARIANT_CLASSES[variant]} ${SHAPE_CLASSES[shape]}`}
+      className="group/button min-h-12 shrink-0 rounded-md disabled:pointer-events-none disabled:opacity-50"
       {...props}
-    />
+    >
+      <span
+        className={`grid place-items-center font-semibold group-hover/button:brightness-125 group-active/button:scale-[0.96] motion-safe:transition ${VARIANT_CLASSES[variant]} ${SHAPE_CLASSES[shape]}`}
+      >
+        {children}
+      </span>
+    </button>
   );
 }

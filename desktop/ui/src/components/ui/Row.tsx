@@ -15,12 +15,12 @@ interface RowProps {
 
 export function Row({ icon, tone, title, subtitle, accessory, children }: RowProps): ReactNode {
   return (
-    <div role="group" aria-label={title} className="space-y-3 py-3">
+    <div role="group" aria-label={title} className="space-y-2 py-2.5">
       <div className="flex items-start gap-3">
-        <span className="flex h-[2.625rem] items-center">
+        <span className="flex h-12 items-center">
           <IconTile icon={icon} tone={tone} size="small" />
         </span>
-        <div className="flex min-h-[2.625rem] min-w-0 flex-1 flex-wrap items-center gap-x-3 gap-y-1">
+        <div className="flex min-h-12 min-w-0 flex-1 flex-wrap items-center gap-x-3 gap-y-1">
           <div className="min-w-0 flex-1 basis-28">
             <bdi>{title}</bdi>
             {subtitle && <p className="text-sm text-muted">{subtitle}</p>}
@@ -28,7 +28,7 @@ export function Row({ icon, tone, title, subtitle, accessory, children }: RowPro
           {accessory}
         </div>
       </div>
-      {children}
+      {children && <div className="space-y-3 pb-1.5">{children}</div>}
     </div>
   );
 }
