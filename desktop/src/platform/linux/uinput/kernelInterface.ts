@@ -37,7 +37,7 @@ export const AXIS_CODES = {
 
 export const STRUCTURES = {
   input_event: koffi.struct({
-    time: koffi.struct({ tv_sec: 'long', tv_usec: 'long' }),
+    time: koffi.struct({ tv_sec: 'int64', tv_usec: 'int64' }),
     type: 'uint16',
     code: 'uint16',
     value: 'int32',
