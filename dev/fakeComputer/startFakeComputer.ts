@@ -36,10 +36,9 @@ export interface FakeComputer {
 }
 
 function logInputMessage(logger: Logger, { event, payload }: InputMessage): void {
-  const entries =
-    event === 'pen'
-      ? payload.samples.map((sample) => ({ ...sample, target: payload.target }))
-      : [payload];
+  // The companion logs test pad samples itself.
+  if (event === 'pen' && payload.target === 'testPad') return;
+  const entries = event === 'pen' ? payload.samples : [payload];
   for (const entry of entries) logger.info(entry, event);
 }
 

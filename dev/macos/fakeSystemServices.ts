@@ -3,6 +3,13 @@ import type { FakeFunctions, MacState } from './types';
 
 export function createFakeSystemServices(state: MacState, heap: ObjectHeap): FakeFunctions {
   let assertionId = 0;
+
+  function addAssertion(type: string, output: NodeJS.TypedArray): number {
+    output[0] = ++assertionId;
+    state.powerAssertions.set(assertionId, type);
+    return 0;
+  }
+
   return {
     AXIsProcessTrusted: () => state.isAccessibilityGranted,
     AXIsProcessTrustedWithOptions(options) {
@@ -19,11 +26,10 @@ export function createFakeSystemServices(state: MacState, heap: ObjectHeap): Fak
       state.userPrompts.push(heap.getValue(url));
       return 0;
     },
-    IOPMAssertionCreateWithName(type, _level, _name, output) {
-      output[0] = ++assertionId;
-      state.powerAssertions.set(assertionId, heap.getValue(type));
-      return 0;
-    },
+    IOPMAssertionCreateWithName: (type, _level, _name, output) =>
+      addAssertion(heap.getValue(type), output),
+    IOPMAssertionDeclareUserActivity: (_name, _userType, output) =>
+      addAssertion('UserIsActive', output),
     IOPMAssertionRelease(releasedId) {
       state.powerAssertions.delete(releasedId);
       return 0;

@@ -16,18 +16,21 @@ it('uses the host name when the computer has no name', () => {
   expect(mac.platform.computerName).toBe(hostname());
 });
 
-it('prevents idle sleep with a display assertion', () => {
+it('wakes the display and keeps it awake', () => {
   mac = createFakeMac();
   mac.platform.preventIdleSleep();
-  expect([...mac.powerAssertions.values()]).toEqual(['PreventUserIdleDisplaySleep']);
+  expect([...mac.powerAssertions.values()]).toEqual([
+    'PreventUserIdleDisplaySleep',
+    'UserIsActive',
+  ]);
 });
 
-it('releases only its own assertion when idle sleep is allowed again', () => {
+it('releases only its own assertions when idle sleep is allowed again', () => {
   mac = createFakeMac();
   const allowIdleSleep = mac.platform.preventIdleSleep();
   mac.platform.preventIdleSleep();
   allowIdleSleep();
-  expect([...mac.powerAssertions.keys()]).toEqual([2]);
+  expect([...mac.powerAssertions.keys()]).toEqual([3, 4]);
 });
 
 it('refuses input after close, instead of using the released event source', () => {

@@ -3,18 +3,23 @@ import type { NativeApi } from './native/createNativeApi';
 import { withReleasePool } from './native/releasePool';
 
 const ASSERTION_LEVEL_ON = 255;
+const LOCAL_USER_ACTIVITY = 0;
 
-/** The system stays awake while its display does. macOS ends the assertion if the process exits. */
+/** The system stays awake while its display does. macOS ends the assertions if the process exits. */
 export function preventIdleSleep(api: NativeApi): () => void {
-  const output = new Uint32Array(1);
-  const status = withReleasePool(api, (pool) => {
+  const displayAssertionId = new Uint32Array(1);
+  const activityAssertionId = new Uint32Array(1);
+  withReleasePool(api, (pool) => {
     const type = pool.createString('PreventUserIdleDisplaySleep');
     const name = pool.createString('Nibwire is streaming the screen');
-    return api.IOPMAssertionCreateWithName(type, ASSERTION_LEVEL_ON, name, output);
+    checkStatus(
+      'IOPMAssertionCreateWithName',
+      api.IOPMAssertionCreateWithName(type, ASSERTION_LEVEL_ON, name, displayAssertionId),
+    );
+    // The display assertion does not wake a display that is already asleep.
+    api.IOPMAssertionDeclareUserActivity(name, LOCAL_USER_ACTIVITY, activityAssertionId);
   });
-  checkStatus('IOPMAssertionCreateWithName', status);
-  const [assertionId = 0] = output;
   return () => {
-    api.IOPMAssertionRelease(assertionId);
+    for (const id of [...displayAssertionId, ...activityAssertionId]) api.IOPMAssertionRelease(id);
   };
 }

@@ -1,6 +1,6 @@
 import { createFakeMac } from '../../../../../dev/macos/createFakeMac';
 
-// Each has the modifier states 0 (none), 1 (Command), 2 (Shift) and 8 (Option) that a test needs.
+// Characters by modifier state (1 is Command, 2 Shift, 8 Option), then by virtual key.
 const QWERTY = { 0: { 6: 'z', 11: 'b', 13: 'w', 16: 'y' } };
 const QWERTZ = { 0: { 6: 'y', 16: 'z', 23: '5' }, 8: { 23: '[' } };
 const AZERTY = { 0: { 6: 'w', 13: 'z', 18: '&', 83: '1' }, 2: { 18: '1' }, 10: { 23: '[' } };

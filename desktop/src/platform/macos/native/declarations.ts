@@ -1,6 +1,6 @@
 import type { Signature } from './types';
 
-/** The functions of each library. */
+/** The result and parameter types of each function, by library. */
 // prettier-ignore
 export const FUNCTION_SIGNATURES = {
   objc: {
@@ -89,6 +89,7 @@ export const FUNCTION_SIGNATURES = {
   },
   IOKit: {
     IOPMAssertionCreateWithName: ['int32', ['ref', 'uint32', 'ref', 'buffer']],
+    IOPMAssertionDeclareUserActivity: ['int32', ['ref', 'uint32', 'buffer']],
     IOPMAssertionRelease: ['int32', ['uint32']],
   },
   SystemConfiguration: {
