@@ -25,6 +25,8 @@ export interface FakeComputerOptions extends FakePlatformOptions {
   shouldAllowPairing?: boolean;
   /** false streams a uniformly grey screen, which is faster. */
   hasPaintedDesktop?: boolean;
+  /** false keeps the app waiting for its first frame. */
+  shouldSendFrames?: boolean;
 }
 
 export interface FakeComputer {
@@ -58,15 +60,18 @@ export async function startFakeComputer(options: FakeComputerOptions = {}): Prom
     logger = pino({ enabled: false }),
     shouldAllowPairing = true,
     hasPaintedDesktop = true,
+    shouldSendFrames = true,
   } = options;
   const configurationDirectory =
     options.configurationDirectory ?? (await mkdtemp(join(tmpdir(), 'nibwire-')));
   const platform = createFakePlatform(options);
   if (hasPaintedDesktop) new PaintedDesktop(platform).attachToPlatform();
+  const frameStream = createFrameStream(() => platform.capturer);
+  if (!shouldSendFrames) frameStream.setViewport = () => {};
 
   const companion = await startCompanion({
     platform,
-    frameStream: createFrameStream(() => platform.capturer),
+    frameStream,
     configurationDirectory,
     host: '127.0.0.1',
     port,
