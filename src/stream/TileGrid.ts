@@ -1,17 +1,21 @@
 import type { Rectangle, Size } from '@nibwire/protocol';
-import type { SkCanvas, SkPictureRecorder } from '@shopify/react-native-skia';
+import type { SkCanvas, SkPicture, SkPictureRecorder } from '@shopify/react-native-skia';
 
 import { Tile } from './Tile';
 import type { Patch, SkiaApi } from './types';
 
 const TILE_SIDE_PX = 256;
 const PADDING_PX = 1;
+const MAX_CHANGED_TILE_COUNT = 4;
 
 /** The picture's pixels in tiles, so that a small change copies and uploads only its own tile. */
 export class TileGrid {
   private readonly tiles = new Map<number, Tile>();
   private readonly recorder: SkPictureRecorder;
   private readonly columnCount: number;
+  /** Every tile as it once was. `changedTiles` are drawn over it, which takes few calls a frame. */
+  private basePicture: SkPicture | null = null;
+  private readonly changedTiles = new Set<Tile>();
 
   constructor(
     private readonly skia: SkiaApi,
@@ -25,18 +29,32 @@ export class TileGrid {
     const { x, y, width, height } = this.padWithinPicture(clip);
     for (let row = Math.floor(y / TILE_SIDE_PX); row * TILE_SIDE_PX < y + height; row++) {
       for (let column = Math.floor(x / TILE_SIDE_PX); column * TILE_SIDE_PX < x + width; column++) {
-        this.getTile(column, row).drawPatch(patch, clip);
+        const tile = this.getTile(column, row);
+        tile.drawPatch(patch, clip);
+        this.changedTiles.add(tile);
       }
     }
   }
 
   drawTiles(canvas: SkCanvas): void {
-    for (const tile of this.tiles.values()) canvas.drawPicture(tile.getPicture(this.recorder));
+    if (this.changedTiles.size > MAX_CHANGED_TILE_COUNT) this.recordBasePicture();
+    if (this.basePicture) canvas.drawPicture(this.basePicture);
+    for (const tile of this.changedTiles) canvas.drawPicture(tile.getPicture(this.recorder));
   }
 
   dispose(): void {
     for (const tile of this.tiles.values()) tile.dispose();
+    this.basePicture?.dispose();
     this.recorder.dispose();
+  }
+
+  private recordBasePicture(): void {
+    const pictures = Array.from(this.tiles.values(), (tile) => tile.getPicture(this.recorder));
+    const canvas = this.recorder.beginRecording();
+    for (const picture of pictures) canvas.drawPicture(picture);
+    this.basePicture?.dispose();
+    this.basePicture = this.recorder.finishRecordingAsPicture();
+    this.changedTiles.clear();
   }
 
   private getTile(column: number, row: number): Tile {

@@ -3,7 +3,9 @@ import type { Rectangle } from '@nibwire/protocol';
 import type { ScreenCapturer } from '../platform/types';
 import type { PictureLayout } from './PictureLayout';
 import { mergeRectangles } from './rectangles';
-import { scalePixels, type RgbImage } from './scalePixels';
+import type { RgbImage } from './RgbImage';
+import { samplePixels } from './samplePixels';
+import { scalePixels } from './scalePixels';
 import { ShadowFramebuffer } from './ShadowFramebuffer';
 
 /** The newest captured pixels of one layout, read on the picture's grid. */
@@ -23,20 +25,20 @@ export class CapturedPicture {
     return mergeRectangles(changes.map((change) => this.layout.mapCaptureToPicture(change)));
   }
 
-  /** A `scale` below 1 returns a smaller image of the same `bounds`. */
-  readPixels(bounds: Rectangle, scale = 1): RgbImage {
-    const scaleRange = (start: number, length: number): [number, number] => {
-      const scaledStart = Math.floor(start * scale);
-      return [scaledStart, Math.ceil((start + length) * scale) - scaledStart];
-    };
-    const { picture } = this.layout;
-    const gridSize = {
-      width: Math.ceil(picture.width * scale),
-      height: Math.ceil(picture.height * scale),
-    };
-    const [x, width] = scaleRange(bounds.x, bounds.width);
-    const [y, height] = scaleRange(bounds.y, bounds.height);
-    return scalePixels(this.shadow, gridSize, { x, y, width, height });
+  readPixels(bounds: Rectangle): RgbImage {
+    return scalePixels(this.shadow, this.layout.picture, bounds);
+  }
+
+  /** Faster and less exact than `readPixels`. The image has `scale` times the size of `bounds`. */
+  readApproximatePixels({ x, y, width, height }: Rectangle, scale: number): RgbImage {
+    const { picture, captureSize } = this.layout;
+    const ratioX = captureSize.width / picture.width;
+    const ratioY = captureSize.height / picture.height;
+    return samplePixels(
+      this.shadow,
+      { x: x * ratioX, y: y * ratioY, width: width * ratioX, height: height * ratioY },
+      { width: Math.ceil(width * scale), height: Math.ceil(height * scale) },
+    );
   }
 
   private captureRegion(region: Rectangle): Rectangle[] {

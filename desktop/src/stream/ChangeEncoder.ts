@@ -8,52 +8,60 @@ import { getTotalArea, splitIntoBands } from './rectangles';
 /** A change up to this area is always lossless; above MAX_LOSSLESS_AREA it never is. */
 const ALWAYS_LOSSLESS_AREA = 64 * 64;
 const MAX_LOSSLESS_AREA = 384 * 384;
+/** Lowers the PNG estimate each time it rules PNG out, so that simpler content is noticed. */
+const PNG_ESTIMATE_DECAY = 0.95;
 /** Bands are encoded in parallel. */
 const BAND_HEIGHT_PX = 272;
 
-/** Each compression level produces about this fraction of the bytes of the one before it. */
-const LEVEL_BYTE_RATIO = 0.75;
-/** The first levels lower the quality; the others keep the last quality and lower the scale. */
-const LEVEL_QUALITIES = [85, 70, 50];
-const REDUCED_QUALITY = 50;
-const LEVEL_SCALE_RATIO = 0.84;
-const MAX_LEVEL = 18;
+// A reduction divides a JPEG's bytes: first by lowering the quality, then by lowering the scale.
+const MAX_QUALITY = 85;
+const MIN_QUALITY = 40;
+const QUALITY_REDUCTION = 2.2;
+const MAX_REDUCTION = 400;
 /** A frame above this multiple of its budget is encoded again. */
 const MAX_BUDGET_RATIO = 2;
 
 /** Encodes a small change as PNG, and a large one as JPEG of a size that the link sustains. */
 export class ChangeEncoder {
-  private level = LEVEL_QUALITIES.length;
+  // Measured on the previous change. The JPEG figure is for a reduction of 1.
+  private pngBytesPerPixel = 0;
+  private jpegBytesPerPixel = 0.15;
 
   constructor(private readonly picture: CapturedPicture) {}
 
   async encodeChange(rectangles: Rectangle[], byteBudget: number): Promise<FrameRectangle[]> {
     const area = getTotalArea(rectangles);
-    if (area <= MAX_LOSSLESS_AREA) {
+    const isAlwaysLossless = area <= ALWAYS_LOSSLESS_AREA;
+    if (
+      isAlwaysLossless ||
+      area <= Math.min(byteBudget / this.pngBytesPerPixel, MAX_LOSSLESS_AREA)
+    ) {
       const encoded = await encodeRectangles(this.picture, rectangles, { encoding: 'png' });
-      if (area <= ALWAYS_LOSSLESS_AREA || getMessageByteCount(encoded) <= byteBudget)
-        return encoded;
+      const byteCount = getMessageByteCount(encoded);
+      if (!isAlwaysLossless) this.pngBytesPerPixel = byteCount / area;
+      if (isAlwaysLossless || byteCount <= byteBudget) return encoded;
     }
+    this.pngBytesPerPixel *= PNG_ESTIMATE_DECAY;
     const bands = rectangles.flatMap((bounds) => splitIntoBands(bounds, BAND_HEIGHT_PX));
     return this.encodeLossy(bands, byteBudget);
   }
 
   private async encodeLossy(bands: Rectangle[], byteBudget: number): Promise<FrameRectangle[]> {
-    const usedLevel = this.level;
-    const encoded = await encodeRectangles(this.picture, bands, getLevelFormat(usedLevel));
-    const budgetRatio = getMessageByteCount(encoded) / byteBudget;
-    const levelStep = Math.ceil(Math.log(budgetRatio) / -Math.log(LEVEL_BYTE_RATIO));
-    this.level = clamp(usedLevel + Math.max(levelStep, -1), 0, MAX_LEVEL);
-    const isTooLarge = budgetRatio > MAX_BUDGET_RATIO && usedLevel < MAX_LEVEL;
+    const area = getTotalArea(bands);
+    const reduction = clamp((this.jpegBytesPerPixel * area) / byteBudget, 1, MAX_REDUCTION);
+    const encoded = await encodeRectangles(this.picture, bands, getJpegFormat(reduction));
+    const byteCount = getMessageByteCount(encoded);
+    this.jpegBytesPerPixel = (byteCount * reduction) / area;
+    const isTooLarge = byteCount > byteBudget * MAX_BUDGET_RATIO && reduction < MAX_REDUCTION;
     return isTooLarge ? this.encodeLossy(bands, byteBudget) : encoded;
   }
 }
 
-function getLevelFormat(level: number): ImageFormat {
-  const reductionCount = Math.max(level - LEVEL_QUALITIES.length + 1, 0);
+function getJpegFormat(reduction: number): ImageFormat {
+  const qualityLoss = Math.min((reduction - 1) / (QUALITY_REDUCTION - 1), 1);
   return {
     encoding: 'jpeg',
-    quality: LEVEL_QUALITIES[level] ?? REDUCED_QUALITY,
-    scale: LEVEL_SCALE_RATIO ** reductionCount,
+    quality: Math.round(MAX_QUALITY - (MAX_QUALITY - MIN_QUALITY) * qualityLoss),
+    scale: Math.min(Math.sqrt(QUALITY_REDUCTION / reduction), 1),
   };
 }

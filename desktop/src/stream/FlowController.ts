@@ -58,20 +58,27 @@ export class FlowController {
     this.unacknowledgedMessages.shift();
     this.unacknowledgedByteCount -= message.byteCount;
 
-    this.roundTripsMs.push(nowMs - message.sentAtMs);
+    const roundTripMs = nowMs - message.sentAtMs;
+    const isSmall = message.byteCount < MIN_SAMPLE_BYTE_COUNT;
+    // A large message includes its own transmission, so it may lower the minimum but not raise it.
+    if (isSmall || this.roundTripsMs.length === 0 || roundTripMs < this.minRoundTripMs) {
+      this.recordRoundTrip(roundTripMs);
+    }
+    if (!isSmall) this.recordCapacity(message, nowMs);
+    this.lastAcknowledgedAtMs = nowMs;
+  }
+
+  private recordRoundTrip(roundTripMs: number): void {
+    this.roundTripsMs.push(roundTripMs);
     if (this.roundTripsMs.length > ROUND_TRIP_SAMPLE_COUNT) this.roundTripsMs.shift();
     this.minRoundTripMs = Math.min(...this.roundTripsMs);
+  }
 
-    if (message.byteCount >= MIN_SAMPLE_BYTE_COUNT) {
-      // An empty message would have been acknowledged at this time.
-      const earliestMs = Math.max(
-        message.sentAtMs + this.minRoundTripMs,
-        this.lastAcknowledgedAtMs,
-      );
-      this.sampledByteCount = this.sampledByteCount * SAMPLE_DECAY + message.byteCount;
-      this.sampledDurationMs =
-        this.sampledDurationMs * SAMPLE_DECAY + Math.max(nowMs - earliestMs, 0);
-    }
-    this.lastAcknowledgedAtMs = nowMs;
+  private recordCapacity({ sentAtMs, byteCount }: SentMessage, nowMs: number): void {
+    // An empty message would have been acknowledged at this time.
+    const earliestMs = Math.max(sentAtMs + this.minRoundTripMs, this.lastAcknowledgedAtMs);
+    this.sampledByteCount = this.sampledByteCount * SAMPLE_DECAY + byteCount;
+    this.sampledDurationMs =
+      this.sampledDurationMs * SAMPLE_DECAY + Math.max(nowMs - earliestMs, 0);
   }
 }

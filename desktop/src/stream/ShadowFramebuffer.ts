@@ -1,14 +1,14 @@
 import { uniteRectangles, type Point, type Rectangle, type Size } from '@nibwire/protocol';
 
 import type { CapturedImage } from '../platform/types';
+import type { PixelGrid } from './types';
 
 const BYTES_PER_PIXEL = 4;
 /** Changed rows with fewer unchanged rows between them form one rectangle. */
 const MIN_ROW_GAP = 32;
 
 /** A copy of the captured pixels, against which each new capture is compared. */
-export class ShadowFramebuffer {
-  /** Each element is 0x__RRGGBB. */
+export class ShadowFramebuffer implements PixelGrid {
   readonly pixels: Int32Array;
   private readonly bytes: Buffer;
 

@@ -4,10 +4,12 @@ import { PNG } from 'pngjs';
 import sharp, { type Sharp } from 'sharp';
 
 import { getArea } from './rectangles';
-import type { RgbImage } from './scalePixels';
+import type { RgbImage } from './RgbImage';
 
 /** A smaller image encodes in less time than a round trip to sharp's thread pool takes. */
 const MIN_THREAD_POOL_AREA = 96 * 96;
+/** Twice as fast as the default, 6, for 5% more bytes. */
+const DEFLATE_LEVEL = 3;
 const PNG_COLOR_TYPE_RGB = 2;
 const PNG_FILTER_NONE = 0;
 
@@ -17,7 +19,7 @@ sharp.concurrency(1);
 
 export async function encodePng(image: RgbImage): Promise<Uint8Array> {
   if (getArea(image) >= MIN_THREAD_POOL_AREA) {
-    return createPipeline(image).png({ compressionLevel: 6 }).toBuffer();
+    return createPipeline(image).png({ compressionLevel: DEFLATE_LEVEL }).toBuffer();
   }
   const { width, height, pixels } = image;
   return PNG.sync.write({ width, height, data: pixels } as PNG, {
@@ -25,7 +27,7 @@ export async function encodePng(image: RgbImage): Promise<Uint8Array> {
     inputColorType: PNG_COLOR_TYPE_RGB,
     inputHasAlpha: false,
     filterType: PNG_FILTER_NONE,
-    deflateLevel: 6,
+    deflateLevel: DEFLATE_LEVEL,
     deflateStrategy: constants.Z_DEFAULT_STRATEGY,
   });
 }

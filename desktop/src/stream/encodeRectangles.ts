@@ -25,7 +25,7 @@ async function encodeRectangle(
 ): Promise<FrameRectangle[]> {
   const data = await (format.encoding === 'png'
     ? encodePng(picture.readPixels(bounds))
-    : encodeJpeg(picture.readPixels(bounds, format.scale), format.quality));
+    : encodeJpeg(picture.readApproximatePixels(bounds, format.scale), format.quality));
   if (data.length <= MAX_IMAGE_BYTE_COUNT) return [{ ...bounds, encoding: format.encoding, data }];
   const bandCount = Math.ceil(data.length / MAX_IMAGE_BYTE_COUNT);
   const bands = splitIntoBands(bounds, Math.ceil(bounds.height / bandCount));

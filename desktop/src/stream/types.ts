@@ -1,4 +1,4 @@
-import type { FrameMessage, Point, Rectangle, Viewport } from '@nibwire/protocol';
+import type { FrameMessage, Point, Rectangle, Size, Viewport } from '@nibwire/protocol';
 
 /** The rectangle of the desktop that is streamed and that receives input. */
 export interface SourceGeometry {
@@ -6,6 +6,12 @@ export interface SourceGeometry {
   bounds: Rectangle;
   pixelRatio: number;
   sourceRevision: number;
+}
+
+export interface PixelGrid {
+  size: Size;
+  /** 0x__RRGGBB values, row by row. */
+  pixels: Int32Array;
 }
 
 export interface PenActivity {

@@ -1,0 +1,41 @@
+import { createViewport } from '../../../dev/stream/createViewport';
+import { createNoisePattern, FakeScreen } from '../../../dev/stream/FakeScreen';
+import { CapturedPicture } from './CapturedPicture';
+import { ChangeEncoder } from './ChangeEncoder';
+import { getMessageByteCount } from './FrameSender';
+import { PictureLayout } from './PictureLayout';
+
+/** One frame of a 5 Mbit/s link. */
+const BYTE_BUDGET = 15_000;
+
+function encodeScreen(size, pattern) {
+  const screen = new FakeScreen(size);
+  screen.drawPattern(pattern);
+  const source = { bounds: screen.bounds, pixelRatio: 1, sourceRevision: 1 };
+  const picture = new CapturedPicture(
+    screen.createCapturer(),
+    new PictureLayout(source, createViewport(size)),
+  );
+  return new ChangeEncoder(picture).encodeChange(
+    picture.captureRegions([screen.bounds]),
+    BYTE_BUDGET,
+  );
+}
+
+it('keeps the first frame of a noisy 4K source within twice the budget of a slow link', async () => {
+  const rectangles = await encodeScreen({ width: 3840, height: 2160 }, createNoisePattern(1));
+
+  expect(getMessageByteCount(rectangles)).toBeLessThanOrEqual(30_000);
+});
+
+it('encodes a flat change the size of a menu as PNG', async () => {
+  const rectangles = await encodeScreen({ width: 250, height: 400 }, () => 0xeeeeee);
+
+  expect(rectangles).toMatchObject([{ encoding: 'png' }]);
+});
+
+it('encodes a textured brush dab as JPEG when its PNG exceeds the budget', async () => {
+  const rectangles = await encodeScreen({ width: 150, height: 150 }, createNoisePattern(1));
+
+  expect(rectangles).toMatchObject([{ encoding: 'jpeg' }]);
+});

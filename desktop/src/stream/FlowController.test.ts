@@ -1,0 +1,82 @@
+import { FlowController } from './FlowController';
+
+/** Sends frames of 25 ms at the controller's rate, and reports on the second half of 6 s. */
+function simulateLink({ getCapacity, roundTripMs, getJitterMs = () => 0 }) {
+  const controller = new FlowController();
+  const acknowledgementTimesMs = [];
+  let linkFreeAtMs = 0;
+  let sentByteCount = 0;
+  let maxQueueDelayMs = 0;
+  for (let nowMs = 0; nowMs < 6_000; nowMs++) {
+    while (acknowledgementTimesMs[0] <= nowMs) {
+      acknowledgementTimesMs.shift();
+      controller.recordAcknowledgement(0, nowMs);
+    }
+    if (controller.getSendDelayMs(nowMs) > 0) continue;
+    const byteCount = controller.getBytesPerMs() * 25;
+    controller.recordMessage(0, byteCount, nowMs);
+    if (nowMs >= 3_000) {
+      sentByteCount += byteCount;
+      maxQueueDelayMs = Math.max(maxQueueDelayMs, linkFreeAtMs - nowMs);
+    }
+    linkFreeAtMs = Math.max(linkFreeAtMs, nowMs) + byteCount / getCapacity(nowMs);
+    acknowledgementTimesMs.push(linkFreeAtMs + roundTripMs + getJitterMs(nowMs));
+  }
+  return { bytesPerMs: sentByteCount / 3_000, maxQueueDelayMs };
+}
+
+// Capacities are in bytes per millisecond: 625 is 5 Mbit/s.
+const SLOW_LINK = { getCapacity: () => 625, roundTripMs: 40 };
+
+it('stays under 2 MB/s on a fast link', () => {
+  const { bytesPerMs } = simulateLink({ getCapacity: () => 100_000, roundTripMs: 1 });
+
+  expect(bytesPerMs).toBeLessThan(2_000);
+});
+
+it('queues less than 30 ms on a 5 Mbit/s link', () => {
+  expect(simulateLink(SLOW_LINK).maxQueueDelayMs).toBeLessThan(30);
+});
+
+it('uses more than 80% of a 5 Mbit/s link', () => {
+  expect(simulateLink(SLOW_LINK).bytesPerMs).toBeGreaterThan(500);
+});
+
+it('empties the queue after the capacity falls', () => {
+  const getCapacity = (nowMs) => (nowMs < 2_000 ? 5_000 : 300);
+
+  expect(simulateLink({ getCapacity, roundTripMs: 10 }).maxQueueDelayMs).toBeLessThan(30);
+});
+
+it('returns to its full rate after the capacity rises', () => {
+  const getCapacity = (nowMs) => (nowMs < 2_000 ? 300 : 10_000);
+
+  expect(simulateLink({ getCapacity, roundTripMs: 10 }).bytesPerMs).toBeGreaterThan(1_800);
+});
+
+it('keeps its full rate on a fast link with up to 20 ms of jitter', () => {
+  const link = {
+    getCapacity: () => 10_000,
+    roundTripMs: 4,
+    getJitterMs: (nowMs) => (nowMs * 13) % 21,
+  };
+
+  expect(simulateLink(link).bytesPerMs).toBeGreaterThan(1_800);
+});
+
+it('waits for an acknowledgement when a window of bytes is unacknowledged', () => {
+  const controller = new FlowController();
+
+  controller.recordMessage(0, 60_000, 0);
+
+  expect(controller.getSendDelayMs(5_000)).toBe(Infinity);
+});
+
+it('ignores an acknowledgement of a frame that is not the oldest', () => {
+  const controller = new FlowController();
+  controller.recordMessage(0, 60_000, 0);
+
+  controller.recordAcknowledgement(7, 10);
+
+  expect(controller.getSendDelayMs(5_000)).toBe(Infinity);
+});
