@@ -14,6 +14,8 @@ const sharedOptions = {
 
 const nodeOptions = {
   ...sharedOptions,
+  // A global is slow to look up in Jest's sandbox, and the scaler reads Math for each pixel.
+  sandboxInjectedGlobals: ['Math'],
   transform: { '\\.[jt]s$': ['@swc/jest', { jsc: { target: 'es2022' } }] },
   transformIgnorePatterns: [`node_modules/(?!${ESM_ONLY_PACKAGES.join('|')})`],
 };

@@ -14,9 +14,10 @@ test('raises the chosen window on the computer', async ({ app, computer }) => {
 
 test('finds one of 200 windows by its title, in any letter case', async ({
   app,
-  computer,
+  startComputer,
   page,
 }) => {
+  const computer = await startComputer({ hasPaintedDesktop: false });
   for (let index = 0; index < 200; index += 1) {
     computer.platform.windowSystem.addWindow({ id: `window-${index}`, title: `Эскиз ${index}` });
   }

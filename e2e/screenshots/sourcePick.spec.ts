@@ -7,7 +7,8 @@ test('Source Pick', async ({ app, computer, page }) => {
   await saveScreenshot(page, 'sources');
 });
 
-test('Source Pick with 200 windows', async ({ app, computer, page }) => {
+test('Source Pick with 200 windows', async ({ app, startComputer, page }) => {
+  const computer = await startComputer({ hasPaintedDesktop: false });
   for (let index = 0; index < 200; index += 1) {
     const title = `Chapter ${index}: ${'a very long window title, '.repeat(8)}`;
     computer.platform.windowSystem.addWindow({ id: `window-${index}`, title });

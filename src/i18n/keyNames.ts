@@ -11,6 +11,14 @@ const ARROW_SYMBOLS: Partial<Record<KeyCode, string>> = {
   ArrowRight: '→',
 };
 
+const KEYPAD_OPERATOR_SYMBOLS: Partial<Record<KeyCode, string>> = {
+  NumpadDivide: '/',
+  NumpadMultiply: '*',
+  NumpadSubtract: '−',
+  NumpadAdd: '+',
+  NumpadDecimal: '.',
+};
+
 /** The name that a screen reader speaks: "Command", "Left arrow". */
 export function getKeyName(code: KeyCode, os: HostOs): string {
   if (isCharacterKey(code)) return code;
@@ -19,10 +27,16 @@ export function getKeyName(code: KeyCode, os: HostOs): string {
     : i18n.t(`keys:named.${code}`);
 }
 
-/** What is printed on the key: "⌘", "←", "Ctrl". */
+/** The short form in a key combination: "⌘", "←", "Ctrl", "Num 5". */
 export function getKeySymbol(code: KeyCode, os: HostOs): string {
   if (os === 'mac' && isModifierKey(code)) return MAC_MODIFIER_SYMBOLS[code];
   return ARROW_SYMBOLS[code] ?? getKeyName(code, os);
+}
+
+/** What is printed on the key itself. A keypad key has no prefix: "5". */
+export function getKeyLegend(code: KeyCode, os: HostOs): string {
+  if (!code.startsWith('Numpad')) return getKeySymbol(code, os);
+  return KEYPAD_OPERATOR_SYMBOLS[code] ?? code.replace('Numpad', '');
 }
 
 /** A key combination as the menus of `os` print it: "Ctrl+S", "⌘S". */

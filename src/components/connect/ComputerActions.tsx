@@ -10,7 +10,10 @@ import { Sheet } from '@/components/ui/Sheet';
 import type { Computer } from '@/domain/computer';
 import { useComputerStore } from '@/hooks/useStores';
 
-import { RenameDialog } from './RenameDialog';
+import { RenameDialog, type RenameDialogProps } from './RenameDialog';
+
+type Step = 'menu' | 'rename' | 'forget';
+type OverlayProps = Omit<RenameDialogProps, 'computer'>;
 
 interface ComputerActionsProps {
   computer: Computer;
@@ -22,23 +25,27 @@ interface ComputerActionsProps {
 export function ComputerActions({ computer, onFinished }: ComputerActionsProps): ReactNode {
   const { t } = useTranslation(['connect', 'common']);
   const forgetComputer = useComputerStore((state) => state.forgetComputer);
-  const [step, setStep] = useState<'menu' | 'rename' | 'forget' | 'closed'>('menu');
+  const [step, setStep] = useState<Step>('menu');
+  // Each overlay opens after the previous one is hidden, which would otherwise take its focus.
+  const [nextStep, setNextStep] = useState<Step | null>('menu');
 
-  const overlayProps = {
-    onClose: () => setStep('closed'),
-    onHidden: step === 'closed' ? onFinished : undefined,
-  };
+  function getOverlayProps(overlayStep: Step): OverlayProps {
+    return {
+      isVisible: step === overlayStep && nextStep === overlayStep,
+      onClose: () => setNextStep(null),
+      onHidden: () => (nextStep ? setStep(nextStep) : onFinished()),
+    };
+  }
 
   function confirmForget(): void {
     void forgetComputer(computer);
-    setStep('closed');
+    setNextStep(null);
   }
 
   return (
     <>
       <Sheet
-        {...overlayProps}
-        isVisible={step === 'menu'}
+        {...getOverlayProps('menu')}
         title={computer.name}
         subtitle={t(`common:os.${computer.os}`)}
       >
@@ -47,20 +54,19 @@ export function ComputerActions({ computer, onFinished }: ComputerActionsProps):
             <ListRow
               leading={<Icon name="create-outline" color="secondary" />}
               title={t('rename.action')}
-              onPress={() => setStep('rename')}
+              onPress={() => setNextStep('rename')}
             />
             <ListRow
               leading={<Icon name="trash-outline" color="danger" />}
               title={t('forget.action')}
-              onPress={() => setStep('forget')}
+              onPress={() => setNextStep('forget')}
             />
           </ListGroup>
         </ScrollView>
       </Sheet>
-      <RenameDialog {...overlayProps} isVisible={step === 'rename'} computer={computer} />
+      <RenameDialog {...getOverlayProps('rename')} computer={computer} />
       <ConfirmDialog
-        {...overlayProps}
-        isVisible={step === 'forget'}
+        {...getOverlayProps('forget')}
         title={t('forget.title', { name: computer.name })}
         message={t('forget.message')}
         confirmLabel={t('forget.action')}

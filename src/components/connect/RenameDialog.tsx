@@ -7,7 +7,7 @@ import type { Computer } from '@/domain/computer';
 import { countCharacters, normalizeText, validateLength } from '@/domain/text';
 import { useComputerStore } from '@/hooks/useStores';
 
-interface RenameDialogProps {
+export interface RenameDialogProps {
   computer: Computer;
   isVisible: boolean;
   onClose: () => void;

@@ -6,7 +6,7 @@ import { SpringPressable } from '@/components/ui/SpringPressable';
 import { Text } from '@/components/ui/Text';
 import { splitIntoChunks } from '@/domain/splitIntoChunks';
 import { useHapticFeedback } from '@/hooks/useHapticFeedback';
-import { getKeyName, getKeySymbol } from '@/i18n/keyNames';
+import { getKeyLegend, getKeyName } from '@/i18n/keyNames';
 
 interface KeyGridProps {
   os: HostOs;
@@ -47,7 +47,7 @@ export function KeyGrid({
             numberOfLines={2}
             className="text-center"
           >
-            {getKeySymbol(code, os)}
+            {getKeyLegend(code, os)}
           </Text>
         </SpringPressable>
       </View>
