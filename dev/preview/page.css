@@ -13,3 +13,8 @@ textarea,
 [aria-hidden='true'] {
   outline: none;
 }
+
+/* Gesture handler stops a browser from scrolling the toolbar's shortcuts; Android scrolls them. */
+[role='toolbar'] [role='group'] [role='button'] {
+  touch-action: pan-x pan-y !important;
+}

@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { expect, test } from '../support/canvasFixtures';
+import { CANVAS_STATES } from '../support/canvasStates';
 import { saveScreenshot } from '../support/saveScreenshot';
 import type { StylusPoint } from '../support/Stylus';
 
@@ -60,7 +61,7 @@ test('signing', async ({ page, app, canvas, startComputer, fingers }) => {
 
 test('toolbar positions', async ({ page, canvas, computer, fingers }) => {
   await canvas.open(computer);
-  await canvas.selectQuickSetting('switch', 'Fit beside the toolbar');
+  await canvas.selectQuickSetting('switch', 'Fit beside toolbar');
   await saveScreenshot(page, 'canvas-quick-settings');
   await canvas.closeDialog();
 
@@ -99,3 +100,13 @@ test('notices', async ({ page, app, canvas, computer }) => {
   await canvas.getToolbarButton('Disconnect').click();
   await saveScreenshot(page, 'canvas-disconnect');
 });
+
+for (const { name, heading, computerOptions, enter } of CANVAS_STATES) {
+  test(`state ${name}`, async ({ page, app, canvas, startComputer }) => {
+    const computer = await startComputer(computerOptions);
+    await app.streamFrom(computer, 'Mountain lake');
+    await enter?.({ app, canvas, computer });
+    await expect(app.getHeading(heading)).toBeVisible();
+    await saveScreenshot(page, `canvas-state-${name}`);
+  });
+}

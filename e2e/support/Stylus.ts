@@ -47,10 +47,12 @@ export class Stylus {
     await this.setPressed(BUTTONS[button], false);
   }
 
-  /** One point draws a dot. */
-  async drawStroke([firstPoint, ...otherPoints]: StylusPoint[]) {
+  /** One point draws a dot. Chromium delivers a batch of points in one frame. */
+  async drawStroke([firstPoint, ...otherPoints]: StylusPoint[], { batchSize = 1 } = {}) {
     await this.pressTip(firstPoint!);
-    for (const point of otherPoints) await this.moveTo(point);
+    while (otherPoints.length > 0) {
+      await Promise.all(otherPoints.splice(0, batchSize).map((point) => this.moveTo(point)));
+    }
     await this.liftTip();
   }
 

@@ -1,4 +1,4 @@
-import type { GestureMessage, PenSample } from '@nibwire/protocol';
+import type { GestureMessage, PenSample, Point } from '@nibwire/protocol';
 
 import type { FakeComputer } from '../../dev/fakeComputer/startFakeComputer';
 
@@ -15,4 +15,11 @@ export function listReceivedSamples({ inputMessages }: FakeComputer): PenSample[
 
 export function listReceivedGestures({ inputMessages }: FakeComputer): GestureMessage[] {
   return inputMessages.flatMap(({ event, payload }) => (event === 'gesture' ? payload : []));
+}
+
+/** Where each stroke began on the computer's desktop, in whole pixels. */
+export function listStrokeStarts({ platform }: FakeComputer): Point[] {
+  return platform.injected.penEvents
+    .filter(({ action }) => action === 'down')
+    .map(({ position }) => ({ x: Math.round(position.x), y: Math.round(position.y) }));
 }

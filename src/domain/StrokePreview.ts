@@ -1,4 +1,4 @@
-import type { PenSample } from '@nibwire/protocol';
+import { isInContact, type PenSample } from '@nibwire/protocol';
 
 import { createInkSegment } from './inkPath';
 
@@ -64,6 +64,6 @@ export class StrokePreview {
   }
 }
 
-function leavesInk({ phase, tool, buttons }: PenSample): boolean {
-  return (phase === 'down' || phase === 'move') && tool === 'pen' && buttons === 0;
+function leavesInk(sample: PenSample): boolean {
+  return isInContact(sample) && sample.tool === 'pen' && sample.buttons === 0;
 }

@@ -9,7 +9,7 @@ export class KeyHold {
   private pressTimer: ReturnType<typeof setTimeout> | undefined;
 
   constructor(
-    private readonly keySender: KeySender,
+    private readonly keySender: Pick<KeySender, 'holdKeys'>,
     private readonly keys: readonly KeyCode[],
   ) {}
 

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useStore } from 'zustand';
 
+import { SettingSwitch } from '@/components/settings/SettingSwitch';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
 import { Section } from '@/components/ui/Section';
@@ -11,7 +12,6 @@ import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { Sheet } from '@/components/ui/Sheet';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { TOOLBAR_EDGES } from '@/domain/toolbarPlacement';
-import { useSettingsStore } from '@/hooks/useStores';
 import { useWindowClass } from '@/hooks/useWindowClass';
 
 import { useCanvasContext } from './CanvasContext';
@@ -89,8 +89,6 @@ function ToolRows({ closeSheet }: RowsProps): ReactNode {
 function ToolbarRows({ closeSheet }: RowsProps): ReactNode {
   const { t } = useTranslation('canvas');
   const { layout } = useCanvasContext();
-  const fitBesideToolbar = useSettingsStore(({ settings }) => settings.fitBesideToolbar);
-  const updateSettings = useSettingsStore((state) => state.updateSettings);
 
   return (
     <ListGroup>
@@ -105,12 +103,7 @@ function ToolbarRows({ closeSheet }: RowsProps): ReactNode {
           onChange={(edge) => layout.moveToolbar({ edge, offset: 0.5 })}
         />
       </View>
-      <SwitchRow
-        title={t('quickSettings.fit')}
-        subtitle={t('quickSettings.fitHint')}
-        isOn={fitBesideToolbar}
-        onChange={(isOn) => updateSettings({ fitBesideToolbar: isOn })}
-      />
+      <SettingSwitch name="fitBesideToolbar" />
       <ListRow
         title={t('quickSettings.shortcuts')}
         subtitle={t('quickSettings.shortcutsHint')}
