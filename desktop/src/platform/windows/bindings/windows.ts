@@ -10,7 +10,12 @@ const declareDwmapi = declareLibrary('dwmapi.dll');
 export const DWMWA_EXTENDED_FRAME_BOUNDS = 9;
 export const DWMWA_CLOAKED = 14;
 export const GWL_EXSTYLE = -20;
+export const HWND_TOP = 0;
 export const SW_RESTORE = 9;
+export const SWP_NOSIZE = 0x1;
+export const SWP_NOMOVE = 0x2;
+export const SWP_NOACTIVATE = 0x10;
+export const SWP_ASYNCWINDOWPOS = 0x4000;
 export const WS_EX_TOOLWINDOW = 0x80;
 export const WS_EX_APPWINDOW = 0x40000;
 
@@ -60,6 +65,19 @@ export const SetForegroundWindow = declareUser32<[window: Pointer], number>(
   BOOL,
   [POINTER],
 );
+
+export const SetWindowPos = declareUser32<
+  [
+    window: Pointer,
+    insertAfter: number,
+    x: number,
+    y: number,
+    width: number,
+    height: number,
+    flags: number,
+  ],
+  number
+>('SetWindowPos', BOOL, [POINTER, 'intptr', 'int32', 'int32', 'int32', 'int32', 'uint32']);
 
 export const ShowWindowAsync = declareUser32<[window: Pointer, command: number], number>(
   'ShowWindowAsync',

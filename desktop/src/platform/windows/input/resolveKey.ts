@@ -15,7 +15,7 @@ import {
 } from '../bindings/keyboard';
 import type { Pointer } from '../bindings/windef';
 import { GetForegroundWindow, GetWindowThreadProcessId } from '../bindings/windows';
-import { EXTENDED_KEYS, NAMED_VIRTUAL_KEYS, US_PUNCTUATION_VIRTUAL_KEYS } from './virtualKeys';
+import { NAMED_KEYS, US_PUNCTUATION_VIRTUAL_KEYS, type WindowsKey } from './virtualKeys';
 
 const CURRENT_THREAD_ID = 0;
 const NO_KEY = -1;
@@ -29,41 +29,43 @@ interface ResolvedKey {
   requiredModifiers: ModifierKey[];
 }
 
-/** Finds the key for `code` in the foreground window's layout: each thread can have its own. */
 export function resolveKey(code: KeyCode): ResolvedKey {
+  if (!isCharacterKey(code))
+    return { keyDown: createKeyDown(NAMED_KEYS[code]), requiredModifiers: [] };
   const layout = getForegroundLayout();
-  if (isCharacterKey(code)) return resolveCharacter(code, layout);
-  const flags = EXTENDED_KEYS.has(code) ? KEYEVENTF_EXTENDEDKEY : 0;
-  return { keyDown: createKeyDown(NAMED_VIRTUAL_KEYS[code], layout, flags), requiredModifiers: [] };
-}
-
-/**
- * Every layout assigns the virtual keys of the letters, which shortcuts are bound to, also when it
- * types another script. A character that the layout lacks uses its key in the US layout.
- */
-function resolveCharacter(character: CharacterKey, layout: Pointer | null): ResolvedKey {
-  const asciiCode = character.charCodeAt(0);
-  const keyScan = /[A-Z]/.test(character) ? NO_KEY : VkKeyScanExW(asciiCode, layout);
-  if (keyScan === NO_KEY) {
-    const virtualKey = US_PUNCTUATION_VIRTUAL_KEYS[character] ?? asciiCode;
-    return { keyDown: createKeyDown(virtualKey, layout), requiredModifiers: [] };
-  }
-  const shiftState = keyScan >> 8;
+  const { virtualKey, shiftState } = findCharacterKey(code, layout);
+  const scanCode = MapVirtualKeyExW(virtualKey, MAPVK_VK_TO_VSC, layout);
   return {
-    keyDown: createKeyDown(keyScan & 0xff, layout),
+    keyDown: createKeyDown({ virtualKey, scanCode }),
     requiredModifiers: SHIFT_STATE_MODIFIERS.filter((_, bitIndex) => shiftState & (1 << bitIndex)),
   };
 }
 
+/**
+ * Shortcuts are bound to the virtual keys of the letters, which a layout for another script has
+ * too. Any other character that the layout lacks uses its key in the US layout.
+ */
+function findCharacterKey(
+  character: CharacterKey,
+  layout: Pointer | null,
+): { virtualKey: number; shiftState: number } {
+  const asciiCode = character.charCodeAt(0);
+  const keyScan = /[A-Z]/.test(character) ? NO_KEY : VkKeyScanExW(asciiCode, layout);
+  if (keyScan !== NO_KEY) return { virtualKey: keyScan & 0xff, shiftState: keyScan >> 8 };
+  return { virtualKey: US_PUNCTUATION_VIRTUAL_KEYS[character] ?? asciiCode, shiftState: 0 };
+}
+
 /** Some applications read the virtual key and others the scan code, so both are set. */
-function createKeyDown(virtualKey: number, layout: Pointer | null, flags = 0): KeyboardInput {
+function createKeyDown({ virtualKey, scanCode }: WindowsKey): KeyboardInput {
+  const isExtended = scanCode > 0xff;
   return {
     wVk: virtualKey,
-    wScan: MapVirtualKeyExW(virtualKey, MAPVK_VK_TO_VSC, layout),
-    dwFlags: flags,
+    wScan: scanCode & 0xff,
+    dwFlags: isExtended ? KEYEVENTF_EXTENDEDKEY : 0,
   };
 }
 
+/** Each thread can have its own layout. */
 function getForegroundLayout(): Pointer | null {
   const window = GetForegroundWindow();
   // A console window reports no layout.

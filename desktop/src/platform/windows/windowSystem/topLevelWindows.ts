@@ -23,11 +23,17 @@ import {
   GetWindowRect,
   GetWindowTextW,
   GWL_EXSTYLE,
+  HWND_TOP,
   IsIconic,
   IsWindowVisible,
   SetForegroundWindow,
+  SetWindowPos,
   ShowWindowAsync,
   SW_RESTORE,
+  SWP_ASYNCWINDOWPOS,
+  SWP_NOACTIVATE,
+  SWP_NOMOVE,
+  SWP_NOSIZE,
   WS_EX_APPWINDOW,
   WS_EX_TOOLWINDOW,
 } from '../bindings/windows';
@@ -36,6 +42,7 @@ import { getApplicationName } from './getApplicationName';
 import { getExecutablePath, isInputBlocked } from './windowProcess';
 
 const MAX_TITLE_LENGTH = 512;
+const Z_ORDER_ONLY_FLAGS = SWP_NOMOVE | SWP_NOSIZE | SWP_NOACTIVATE;
 
 export function listWindows(): DesktopWindow[] {
   return collectHandles((onWindow) => EnumWindows(onWindow, 0))
@@ -49,13 +56,14 @@ export function findWindow(windowId: string): DesktopWindow | null {
   return IsWindowVisible(window) ? describeWindow(window) : null;
 }
 
+/** The synchronous calls would block for as long as the window's application does not respond. */
 export function raiseWindow(windowId: string): void {
   const window = BigInt(windowId);
-  // ShowWindow would block for as long as the window's application does not respond.
   if (IsIconic(window)) ShowWindowAsync(window, SW_RESTORE);
   // A background process may set the foreground window only if it sent the last input.
   sendInputs([{ type: INPUT_MOUSE }]);
   SetForegroundWindow(window);
+  SetWindowPos(window, HWND_TOP, 0, 0, 0, 0, Z_ORDER_ONLY_FLAGS | SWP_ASYNCWINDOWPOS);
 }
 
 export function getForegroundApplication(): ForegroundApplication | null {

@@ -1,0 +1,52 @@
+import { spawn, type ChildProcess } from 'node:child_process';
+import { once } from 'node:events';
+import { closeSync, openSync, readFileSync } from 'node:fs';
+
+import { waitUntil } from '../testing/waitUntil';
+import { parseEvents, type NativeEvents } from './nativeEvents';
+
+const EVENT_TIMEOUT_MS = 60_000;
+
+export type Command = [program: string, ...args: string[]];
+
+/** A Windows program. Its output goes to a file, because Node under Wine cannot write to a pipe. */
+export class WineProcess {
+  private readonly child: ChildProcess;
+  private readonly exitEvent: Promise<unknown>;
+
+  constructor(
+    [program, ...args]: Command,
+    environment: Record<string, string>,
+    private readonly outputPath: string,
+  ) {
+    const outputDescriptor = openSync(outputPath, 'a');
+    this.child = spawn(program, args, {
+      env: { ...process.env, ...environment },
+      stdio: ['ignore', outputDescriptor, outputDescriptor],
+    });
+    closeSync(outputDescriptor);
+    this.exitEvent = once(this.child, 'exit');
+  }
+
+  readOutput(): string {
+    return readFileSync(this.outputPath, 'utf8');
+  }
+
+  readEvents<Name extends keyof NativeEvents>(name: Name): NativeEvents[Name][] {
+    return parseEvents(this.readOutput(), name);
+  }
+
+  waitForEvent<Name extends keyof NativeEvents>(name: Name): Promise<NativeEvents[Name]> {
+    return waitUntil(() => {
+      if (this.child.exitCode === null) return this.readEvents(name)[0];
+      throw new Error(
+        `exit code ${this.child.exitCode} before event ${name}:\n${this.readOutput()}`,
+      );
+    }, EVENT_TIMEOUT_MS);
+  }
+
+  async stop(): Promise<void> {
+    this.child.kill('SIGKILL');
+    await this.exitEvent;
+  }
+}
