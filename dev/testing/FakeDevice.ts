@@ -35,7 +35,9 @@ export class FakeDevice implements DeviceServices {
 
   /** Opens what the previous connection committed, as a new process would. */
   async openDatabase(): Promise<SqlConnection> {
-    const database = new (await initSqlJs()).Database(this.database?.export());
+    const database = this.database ?? new (await initSqlJs()).Database();
+    // SQLite rolls back the open transaction of a killed process. SAVEPOINT ensures there is one.
+    database.exec('SAVEPOINT recovery; ROLLBACK');
     this.database = database;
     this.remainingOperationCount = Infinity;
     return {
