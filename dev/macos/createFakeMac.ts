@@ -27,6 +27,7 @@ function createMacState(): MacState {
     activeLayout: {},
     latinLayout: {},
     physicalKeysDown: [],
+    physicalEventCounts: {},
     pendingNotifications: [],
     screenRecording: 'granted',
     isAccessibilityGranted: true,

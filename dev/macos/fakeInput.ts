@@ -27,6 +27,7 @@ export function createFakeEventFunctions(state: MacState, heap: ObjectHeap): Fak
   }
 
   return {
+    CGEventSourceCounterForEventType: (_stateId, type) => state.physicalEventCounts[type] ?? 0,
     CGEventSourceCreate: () => heap.createObject('event source'),
     CGEventSourceKeyState: (_stateId, virtualKey) => state.physicalKeysDown.includes(virtualKey),
     CGEventCreate: (source) => createEvent(source, { type: 0 }),

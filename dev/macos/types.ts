@@ -47,6 +47,8 @@ export interface MacState {
   activeLayout: KeyboardLayout;
   latinLayout: KeyboardLayout;
   physicalKeysDown: number[];
+  /** By CGEventType value. */
+  physicalEventCounts: Record<number, number>;
   /** The run loop runs one on each pass. */
   pendingNotifications: (() => void)[];
   screenRecording: 'granted' | 'grantedSinceStart' | 'denied';

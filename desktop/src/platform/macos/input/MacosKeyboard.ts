@@ -2,6 +2,7 @@ import { isCharacterKey, type KeyCode, MODIFIER_KEYS, type ModifierKey } from '@
 
 import type { Keyboard } from '../../types';
 import type { NativeApi } from '../native/createNativeApi';
+import { HID_SYSTEM_STATE } from './eventConstants';
 import { findCharacterKeystroke } from './findCharacterKeystroke';
 import type { QuartzEventSource } from './QuartzEventSource';
 import {
@@ -11,8 +12,6 @@ import {
   RIGHT_MODIFIER_VIRTUAL_KEYS,
   VIRTUAL_KEYS,
 } from './virtualKeys';
-
-const HID_SYSTEM_STATE = 1;
 
 /** Carries typed text, which replaces the key's own character. */
 const TEXT_VIRTUAL_KEY = 0;

@@ -22,19 +22,18 @@ const getEventTypes = () => mac.postedEvents.map(({ type }) => type);
 const getFlags = () => mac.postedEvents.map(({ flags }) => flags);
 const getFieldValues = (field) => mac.postedEvents.map(({ fields }) => fields[field]);
 
+const EVENT_NUMBER = 0;
 const CLICK_STATE = 1;
 const TABLET_BUTTONS = 18;
 
 describe('proximity', () => {
-  it('posts the device fields when the pen enters range', () => {
+  it('posts the device fields alone and in a mouse event when the pen enters range', () => {
     injectPen('enter');
+    const position = { x: 100, y: 200 };
+    const fields = { 31: 0x4e57, 33: 0x802, 36: 0x5c7, 37: 1, 38: 1 };
     expect(mac.postedEvents).toEqual([
-      {
-        type: 24,
-        position: { x: 100, y: 200 },
-        flags: 0,
-        fields: { 31: 0x4e57, 33: 0x802, 36: 0x5c7, 37: 1, 38: 1 },
-      },
+      { type: 24, position, flags: 0, fields },
+      { type: 5, button: 0, position, flags: 0, fields: { 7: 2, ...fields } },
     ]);
   });
 
@@ -44,20 +43,21 @@ describe('proximity', () => {
     expect(mac.postedEvents).toMatchObject([
       { type: 24, fields: { 37: 1, 38: 0 } },
       { type: 24, fields: { 37: 3, 38: 1 } },
+      { type: 5, fields: { 37: 3, 38: 1 } },
     ]);
   });
 
   it('is repeated before a hover that follows more than 200 ms without events', () => {
     injectPen('enter');
     for (const timestamp of [200, 400, 601]) injectPen('hover', { timestamp });
-    expect(getEventTypes()).toEqual([24, 5, 5, 24, 5]);
+    expect(getEventTypes()).toEqual([24, 5, 5, 5, 24, 5, 5]);
   });
 
   it('is repeated before a stroke that follows continuous hovering', () => {
     injectPen('enter');
     injectPen('hover', { timestamp: 150 });
     injectPen('down', { timestamp: 300 });
-    expect(getEventTypes()).toEqual([24, 5, 24, 1]);
+    expect(getEventTypes()).toEqual([24, 5, 5, 24, 5, 1]);
   });
 
   it('never interrupts a stroke that pauses', () => {
@@ -65,7 +65,7 @@ describe('proximity', () => {
     injectPen('down');
     injectPen('move', { timestamp: 3_000 });
     injectPen('up', { timestamp: 6_000 });
-    expect(getEventTypes()).toEqual([24, 1, 6, 2]);
+    expect(getEventTypes()).toEqual([24, 5, 1, 6, 2]);
   });
 });
 
@@ -78,14 +78,26 @@ describe('points', () => {
         button: 0,
         position: { x: -960.25, y: 540.5 },
         flags: 0,
-        fields: { 1: 1, 2: 0.75, 4: 0, 5: 0, 7: 1, 18: 1, 19: 0.75, 20: 0.5, 21: -0.2, 24: 0x4e57 },
+        fields: {
+          0: 1,
+          1: 1,
+          2: 0.75,
+          4: 0,
+          5: 0,
+          7: 1,
+          18: 1,
+          19: 0.75,
+          20: 0.5,
+          21: -0.2,
+          24: 0x4e57,
+        },
       },
     ]);
   });
 
   it('posts a whole stroke in order, after its proximity event', () => {
     for (const action of ['enter', 'hover', 'down', 'move', 'up', 'leave']) injectPen(action);
-    expect(getEventTypes()).toEqual([24, 5, 1, 6, 2, 24]);
+    expect(getEventTypes()).toEqual([24, 5, 5, 1, 6, 2, 24]);
   });
 
   it('sets the tip button only during the contact', () => {
@@ -106,6 +118,25 @@ describe('points', () => {
     injectPen('hover');
     injectPen('hover', { position: { x: 103, y: 195 } });
     expect(mac.postedEvents[1].fields).toMatchObject({ 4: 3, 5: -5 });
+  });
+});
+
+describe('event number', () => {
+  it('is shared by the events of one press', () => {
+    for (const action of ['down', 'move', 'up', 'hover']) injectPen(action);
+    expect(getFieldValues(EVENT_NUMBER)).toEqual([1, 1, 1, 0]);
+  });
+
+  it('increases with each press of either button', () => {
+    for (const action of ['down', 'up', 'rightDown', 'rightUp', 'down']) injectPen(action);
+    expect(getFieldValues(EVENT_NUMBER)).toEqual([1, 1, 2, 2, 3]);
+  });
+
+  it("follows the left, right and other presses of the Mac's own mouse", () => {
+    injectTap();
+    mac.physicalEventCounts = { 1: 300, 3: 20, 25: 1 };
+    injectTap();
+    expect(getFieldValues(EVENT_NUMBER)).toEqual([1, 1, 322, 322]);
   });
 });
 

@@ -33,11 +33,13 @@ const POINT_EVENTS: Record<PointAction, { type: number; button: number; tabletBu
 };
 
 const TABLET_POINT_SUBTYPE = 1;
+const TABLET_PROXIMITY_SUBTYPE = 2;
 
 export class MacosPen implements PenDevice {
   private readonly clickCounter = new ClickCounter();
   private previousEvent: PenEvent | null = null;
   private proximityTimestamp = 0;
+  private eventNumber = 0;
 
   constructor(
     private readonly eventSource: QuartzEventSource,
@@ -52,7 +54,16 @@ export class MacosPen implements PenDevice {
       return;
     }
     if (this.isProximityExpired(event, previousEvent)) this.postProximity(event);
+    if (event.action === 'down' || event.action === 'rightDown') this.advanceEventNumber();
     this.postPoint(event.action, event, previousEvent);
+  }
+
+  /**
+   * macOS 27 activates and drags a window only when the events of one press share a number, which
+   * must be just above the last number that the system used.
+   */
+  private advanceEventNumber(): void {
+    this.eventNumber = Math.max(this.eventNumber, this.eventSource.getSystemPressCount()) + 1;
   }
 
   /** Only the active application receives a proximity event, and it may have changed since. */
@@ -63,16 +74,21 @@ export class MacosPen implements PenDevice {
 
   private postProximity({ action, tool, position, timestamp }: PenEvent): void {
     this.proximityTimestamp = timestamp;
-    this.eventSource.postGenericEvent(EventType.tabletProximity, {
+    const flags = this.keyboard.getPointerFlags();
+    const fields = {
+      proximityEnter: action === 'leave' ? 0 : 1,
+      proximityPointerType: POINTER_TYPES[tool],
+      proximityDeviceId: DEVICE_ID,
+      proximityCapabilityMask: CAPABILITY_MASK,
+      proximityVendorPointerType: VENDOR_POINTER_TYPE,
+    };
+    this.eventSource.postGenericEvent(EventType.tabletProximity, { position, flags, fields });
+    if (action === 'leave') return;
+    // Tablet drivers repeat the fields in a mouse event, for applications that read only those.
+    this.eventSource.postMouseEvent(EventType.mouseMoved, MouseButton.left, {
       position,
-      flags: this.keyboard.getPointerFlags(),
-      fields: {
-        proximityEnter: action === 'leave' ? 0 : 1,
-        proximityPointerType: POINTER_TYPES[tool],
-        proximityDeviceId: DEVICE_ID,
-        proximityCapabilityMask: CAPABILITY_MASK,
-        proximityVendorPointerType: VENDOR_POINTER_TYPE,
-      },
+      flags,
+      fields: { mouseSubtype: TABLET_PROXIMITY_SUBTYPE, ...fields },
     });
   }
 
@@ -84,6 +100,7 @@ export class MacosPen implements PenDevice {
       flags: this.keyboard.getPointerFlags(),
       fields: {
         mouseSubtype: TABLET_POINT_SUBTYPE,
+        mouseEventNumber: action === 'hover' ? 0 : this.eventNumber,
         mouseClickState: this.clickCounter.countClicks(event),
         mouseDeltaX: Math.round(position.x) - Math.round(previousEvent.position.x),
         mouseDeltaY: Math.round(position.y) - Math.round(previousEvent.position.y),

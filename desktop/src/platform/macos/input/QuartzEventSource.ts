@@ -3,7 +3,13 @@ import type { Point } from '@nibwire/protocol';
 import type { NativeApi } from '../native/createNativeApi';
 import { ReleasePool, withReleasePool } from '../native/releasePool';
 import type { Reference } from '../native/types';
-import { DOUBLE_FIELDS, type EventFields, INTEGER_FIELDS } from './eventConstants';
+import {
+  DOUBLE_FIELDS,
+  type EventFields,
+  EventType,
+  HID_SYSTEM_STATE,
+  INTEGER_FIELDS,
+} from './eventConstants';
 
 const PRIVATE_SOURCE_STATE = -1;
 const HID_EVENT_TAP = 0;
@@ -81,6 +87,13 @@ export class QuartzEventSource {
       if (text) api.CGEventKeyboardSetUnicodeString(event, text.length, text);
       return event;
     });
+  }
+
+  /** Returns the number of button presses since the window server started. */
+  getSystemPressCount(): number {
+    return [EventType.leftMouseDown, EventType.rightMouseDown, EventType.otherMouseDown]
+      .map((type) => this.api.CGEventSourceCounterForEventType(HID_SYSTEM_STATE, type))
+      .reduce((sum, pressCount) => sum + pressCount);
   }
 
   close(): void {

@@ -1,3 +1,6 @@
+/** The CGEventSourceStateID of the Mac's own keyboards and pointing devices. */
+export const HID_SYSTEM_STATE = 1;
+
 /** Values of CGEventType. `gesture` is undocumented. */
 export const EventType = {
   leftMouseDown: 1,
@@ -8,6 +11,7 @@ export const EventType = {
   leftMouseDragged: 6,
   rightMouseDragged: 7,
   tabletProximity: 24,
+  otherMouseDown: 25,
   gesture: 29,
 } as const;
 
@@ -15,6 +19,7 @@ export const EventType = {
 export const INTEGER_FIELDS = {
   // First, because the subtype decides whether a mouse event has the tablet fields.
   mouseSubtype: 7,
+  mouseEventNumber: 0,
   mouseClickState: 1,
   mouseDeltaX: 4,
   mouseDeltaY: 5,

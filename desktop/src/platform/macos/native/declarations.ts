@@ -23,6 +23,7 @@ export const FUNCTION_SIGNATURES = {
     CFURLCreateWithString: ['nullableRef', ['nullableRef', 'ref', 'nullableRef']],
   },
   CoreGraphics: {
+    CGEventSourceCounterForEventType: ['uint32', ['int32', 'uint32']],
     CGEventSourceCreate: ['nullableRef', ['int32']],
     CGEventSourceKeyState: ['bool', ['int32', 'uint16']],
     CGEventCreate: ['nullableRef', ['ref']],
