@@ -30,7 +30,7 @@ function createMacState(): MacState {
     physicalEventCounts: {},
     pendingNotifications: [],
     screenRecording: 'granted',
-    isAccessibilityGranted: true,
+    accessibility: 'granted',
     postedEvents: [],
     accessibilityCalls: [],
     userPrompts: [],

@@ -11,11 +11,11 @@ export function createFakeSystemServices(state: MacState, heap: ObjectHeap): Fak
   }
 
   return {
-    AXIsProcessTrusted: () => state.isAccessibilityGranted,
+    AXIsProcessTrusted: () => state.accessibility === 'granted',
     AXIsProcessTrustedWithOptions(options) {
       const prompt = heap.getValue<Record<string, string>>(options).kAXTrustedCheckOptionPrompt;
       if (prompt === 'kCFBooleanTrue') state.userPrompts.push('accessibility prompt');
-      return state.isAccessibilityGranted;
+      return state.accessibility === 'granted';
     },
     CGPreflightScreenCaptureAccess: () => state.screenRecording === 'granted',
     CGRequestScreenCaptureAccess() {

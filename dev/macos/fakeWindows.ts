@@ -67,7 +67,7 @@ export function createFakeAccessibilityFunctions(state: MacState, heap: ObjectHe
     AXUIElementCreateApplication: (processId) => heap.createObject(['application', processId]),
     AXUIElementSetMessagingTimeout: () => 0,
     AXUIElementCopyAttributeValue(_application, _attribute, output) {
-      if (!state.isAccessibilityGranted) return API_DISABLED_ERROR;
+      if (state.accessibility === 'denied') return API_DISABLED_ERROR;
       const windows = state.windows.filter(
         (window) => !window.state || window.state === 'minimized',
       );

@@ -37,6 +37,9 @@ export interface FakeWindow {
   state?: 'minimized' | 'otherSpace' | 'retained';
 }
 
+/** With `grantedSinceStart` the permission works, but its check still returns the cached denial. */
+type GrantState = 'granted' | 'grantedSinceStart' | 'denied';
+
 /** What the fake frameworks report, and what they record. Tests read and assign it. */
 export interface MacState {
   computerName: string | null;
@@ -51,8 +54,8 @@ export interface MacState {
   physicalEventCounts: Record<number, number>;
   /** The run loop runs one on each pass. */
   pendingNotifications: (() => void)[];
-  screenRecording: 'granted' | 'grantedSinceStart' | 'denied';
-  isAccessibilityGranted: boolean;
+  screenRecording: GrantState;
+  accessibility: GrantState;
   postedEvents: PostedEvent[];
   accessibilityCalls: string[];
   /** Permission prompts and opened URLs. */

@@ -20,24 +20,34 @@ it('lists both permissions', () => {
   ]);
 });
 
-it('reports that Screen Recording is denied', () => {
-  mac.screenRecording = 'denied';
-  expect(listMissingPermissions()).toEqual(['screenRecording']);
-});
+describe.each(['screenRecording', 'accessibility'])('%s', (permission) => {
+  it('is missing when it is denied', () => {
+    mac[permission] = 'denied';
+    expect(listMissingPermissions()).toEqual([permission]);
+  });
 
-it('reports that Accessibility is denied', () => {
-  mac.isAccessibilityGranted = false;
-  expect(listMissingPermissions()).toEqual(['accessibility']);
-});
+  it('is missing when it is denied and no window is on screen', () => {
+    mac[permission] = 'denied';
+    mac.windows = [];
+    expect(listMissingPermissions()).toEqual([permission]);
+  });
 
-it('notices a Screen Recording grant that the preflight check misses', () => {
-  mac.screenRecording = 'grantedSinceStart';
-  expect(listMissingPermissions()).toEqual([]);
+  it('is granted while macOS still returns its cached denial', () => {
+    mac[permission] = 'grantedSinceStart';
+    expect(listMissingPermissions()).toEqual([]);
+  });
+
+  it('stays granted after the last window is minimised', () => {
+    mac[permission] = 'grantedSinceStart';
+    listMissingPermissions();
+    mac.windows = [{ id: 1, state: 'minimized' }];
+    expect(listMissingPermissions()).toEqual([]);
+  });
 });
 
 it('notices an Accessibility grant that the run loop delivers', () => {
-  mac.isAccessibilityGranted = false;
-  mac.pendingNotifications = [() => (mac.isAccessibilityGranted = true)];
+  mac.accessibility = 'denied';
+  mac.pendingNotifications = [() => (mac.accessibility = 'granted')];
   expect(listMissingPermissions()).toEqual([]);
 });
 

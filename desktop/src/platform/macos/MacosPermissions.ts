@@ -4,19 +4,27 @@ import type { Permissions, PermissionState } from '../types';
 import { checkStatus, deliverPendingNotifications } from './native/coreFoundation';
 import type { NativeApi } from './native/createNativeApi';
 import { type ReleasePool, withReleasePool } from './native/releasePool';
+import { createApplicationElement, listWindowElements } from './windowSystem/accessibility';
 import { queryWindows, WindowListOption } from './windowSystem/windowList';
 
 const PRIVACY_SETTINGS_URL = 'x-apple.systempreferences:com.apple.preference.security';
 
+/**
+ * macOS can cache a denial until the process restarts, so a later grant is detected by its effect
+ * on other applications' windows. It is remembered, because such a window is not always on screen.
+ */
 export class MacosPermissions implements Permissions {
+  private hasReadWindowTitle = false;
+  private hasReadWindowElement = false;
+
   constructor(private readonly api: NativeApi) {}
 
   listPermissions(): PermissionState[] {
-    return withReleasePool(this.api, () => {
+    return withReleasePool(this.api, (pool) => {
       deliverPendingNotifications(this.api);
       return [
         { permission: 'screenRecording', isGranted: this.canRecordScreen() },
-        { permission: 'accessibility', isGranted: this.api.AXIsProcessTrusted() },
+        { permission: 'accessibility', isGranted: this.canControlComputer(pool) },
       ];
     });
   }
@@ -34,15 +42,21 @@ export class MacosPermissions implements Permissions {
     });
   }
 
-  /**
-   * The preflight result stays false until the process restarts. A later grant shows in the
-   * window titles of other applications, which macOS withholds without the permission.
-   */
   private canRecordScreen(): boolean {
-    return (
-      this.api.CGPreflightScreenCaptureAccess() ||
-      queryWindows(this.api, WindowListOption.onScreen).some(({ title }) => title !== '')
-    );
+    if (this.hasReadWindowTitle || this.api.CGPreflightScreenCaptureAccess()) return true;
+    const windows = queryWindows(this.api, WindowListOption.onScreen);
+    this.hasReadWindowTitle = windows.some(({ title }) => title !== '');
+    return this.hasReadWindowTitle;
+  }
+
+  private canControlComputer(pool: ReleasePool): boolean {
+    const { api } = this;
+    if (this.hasReadWindowElement || api.AXIsProcessTrusted()) return true;
+    const [frontWindow] = queryWindows(api, WindowListOption.onScreen);
+    if (!frontWindow) return false;
+    const application = createApplicationElement(api, pool, frontWindow.processId);
+    this.hasReadWindowElement = listWindowElements(api, pool, application).length > 0;
+    return this.hasReadWindowElement;
   }
 
   private requestAccessibility(pool: ReleasePool): void {

@@ -121,7 +121,7 @@ describe('raiseWindow', () => {
   });
 
   it('does not throw when Accessibility is denied', () => {
-    mac.isAccessibilityGranted = false;
+    mac.accessibility = 'denied';
     mac.windows = [{ id: 1 }];
     expect(() => mac.platform.windowSystem.raiseWindow('1')).not.toThrow();
   });
