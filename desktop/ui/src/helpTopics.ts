@@ -17,7 +17,7 @@ const ADB_INSTALL_STEPS: Record<HostOs, HelpStep> = {
   },
   mac: {
     text: 'Install adb, from Android’s Platform Tools.',
-    commands: ['brew install android-platform-tools'],
+    commands: ['brew install --cask android-platform-tools'],
   },
   linux: { text: 'Install your distribution’s adb or android-tools package.' },
 };

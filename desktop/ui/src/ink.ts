@@ -1,4 +1,4 @@
-import type { PenSample } from '@nibwire/protocol';
+import { isInContact, type PenSample } from '@nibwire/protocol';
 
 import { accentColors } from '../../../src/theme/tokens';
 
@@ -7,10 +7,6 @@ const MAX_INK_SAMPLE_COUNT = 2_000;
 // Line widths, as fractions of the canvas width.
 const MIN_LINE_WIDTH = 0.002;
 const FULL_PRESSURE_LINE_WIDTH = 0.032;
-
-function isInContact({ phase }: PenSample): boolean {
-  return phase === 'down' || phase === 'move';
-}
 
 /** Keeps the newest samples. Hover samples are dropped, so that hovering removes no ink. */
 export function appendInkSamples(inkSamples: PenSample[], samples: PenSample[]): PenSample[] {

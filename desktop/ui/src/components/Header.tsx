@@ -1,10 +1,9 @@
-import { pencil } from 'ionicons/icons';
 import type { ReactNode } from 'react';
 
+import iconUrl from '../../../../assets/icon.svg';
 import type { ControlState } from '../../../src/control/types';
 import { sendCommand } from '../controlStore';
 import { ConfirmButton } from './ui/ConfirmButton';
-import { Icon } from './ui/Icon';
 
 function getStatus({ permissions, connectedDevice }: ControlState): {
   label: string;
@@ -21,9 +20,7 @@ export function Header({ state }: { state: ControlState }): ReactNode {
 
   return (
     <header className="flex flex-wrap items-center gap-3">
-      <span className="grid size-11 place-items-center rounded-md bg-accent text-background">
-        <Icon icon={pencil} />
-      </span>
+      <img src={iconUrl} alt="" className="size-11 rounded-md" />
       <div className="min-w-0 flex-1">
         <h1 className="text-xl font-bold">Nibwire</h1>
         <p className="truncate text-sm text-muted">{state.hostInfo.name}</p>
