@@ -216,6 +216,17 @@ describe('an error in the OS', () => {
     ]);
   });
 
+  it('only delays the selection of a source', async () => {
+    platform.windowSystem.setListingError(new Error('window server is gone'));
+    await deliverMessage('source:set', {
+      source: { kind: 'app', targetId: 'Easel', label: 'Easel' },
+      shouldRaise: true,
+    });
+    platform.windowSystem.setListingError(null);
+    jest.advanceTimersByTime(200);
+    expect((await peer.receiveMessage('source:changed')).source.label).toBe('Easel');
+  });
+
   it('is reported as null in place of the sources', async () => {
     platform.windowSystem.setListingError(new Error('window server is gone'));
     jest.advanceTimersByTime(200);

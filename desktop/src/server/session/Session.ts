@@ -5,6 +5,7 @@ import {
   type KeyMessage,
   type PenMessage,
   type SendMessage,
+  type SetSourceMessage,
 } from '@nibwire/protocol';
 
 import { InputInjector } from '../../input/InputInjector';
@@ -28,6 +29,8 @@ export class Session {
   private readonly backlogDetector = new BacklogDetector();
   private readonly refreshTimer = setInterval(() => this.refreshSource(), REFRESH_INTERVAL_MS);
   private readonly allowIdleSleep: (() => void) | null;
+  /** A selection during which the OS failed. Each refresh tries it again. */
+  private unfinishedSelection: SetSourceMessage | null = null;
 
   constructor(
     private readonly context: ServerContext,
@@ -85,7 +88,7 @@ export class Session {
           runGuarded('listing sources', () => listSources(platform.windowSystem)),
         );
       case 'source:set':
-        this.sourceTracker.selectSource(message.payload);
+        this.selectSource(message.payload);
         return this.status.reportChanges();
       case 'session:start':
         return this.connection.refuse({ reason: 'invalidMessage' });
@@ -130,8 +133,15 @@ export class Session {
     }
   }
 
+  private selectSource(message: SetSourceMessage): void {
+    this.unfinishedSelection = { ...message, shouldRaise: false };
+    this.sourceTracker.selectSource(message);
+    this.unfinishedSelection = null;
+  }
+
   private refreshSource(): void {
     this.context.runGuarded('following the source', () => {
+      if (this.unfinishedSelection) this.selectSource(this.unfinishedSelection);
       this.sourceTracker.refreshSource(this.injector.isInContact);
     });
     this.status.reportChanges();
