@@ -6,6 +6,8 @@ const PEN_INTERVAL_MS = 2;
 const ACTIVE_INTERVAL_MS = 12;
 /** The source is polled at ACTIVE_INTERVAL_MS for this long after input or a change. */
 const ACTIVITY_TIMEOUT_MS = 200;
+/** Ink waits while the whole source is captured, so a stroke spaces those captures further apart. */
+const STROKE_PAUSE_RATIO = 3;
 /** An idle source is polled for about this fraction of the time, within the two intervals. */
 const IDLE_DUTY_CYCLE = 0.05;
 const MIN_IDLE_INTERVAL_MS = 50;
@@ -57,10 +59,15 @@ export class ChangePoller {
 
   private scheduleSourcePoll(pollDurationMs: number): void {
     this.isSourceIdle = performance.now() > this.activeUntilMs;
-    const intervalMs = this.isSourceIdle
-      ? clamp(pollDurationMs / IDLE_DUTY_CYCLE, MIN_IDLE_INTERVAL_MS, MAX_IDLE_INTERVAL_MS)
-      : ACTIVE_INTERVAL_MS;
     clearTimeout(this.sourceTimer);
-    this.sourceTimer = setTimeout(() => this.pollSource(), intervalMs);
+    this.sourceTimer = setTimeout(() => this.pollSource(), this.getIntervalMs(pollDurationMs));
+  }
+
+  private getIntervalMs(pollDurationMs: number): number {
+    if (this.isSourceIdle) {
+      return clamp(pollDurationMs / IDLE_DUTY_CYCLE, MIN_IDLE_INTERVAL_MS, MAX_IDLE_INTERVAL_MS);
+    }
+    const isStrokeOpen = performance.now() < this.penTracker.getStrokeEndMs();
+    return Math.max(isStrokeOpen ? pollDurationMs * STROKE_PAUSE_RATIO : 0, ACTIVE_INTERVAL_MS);
   }
 }

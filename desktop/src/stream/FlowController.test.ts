@@ -1,6 +1,6 @@
 import { FlowController } from './FlowController';
 
-/** Sends frames of 25 ms at the controller's rate, and reports on the second half of 6 s. */
+/** Sends one small message, then frames of 25 ms at the paced rate. Reports on seconds 3 to 6. */
 function simulateLink({ getCapacity, roundTripMs, getJitterMs = () => 0 }) {
   const controller = new FlowController();
   const acknowledgementTimesMs = [];
@@ -13,7 +13,7 @@ function simulateLink({ getCapacity, roundTripMs, getJitterMs = () => 0 }) {
       controller.recordAcknowledgement(0, nowMs);
     }
     if (controller.getSendDelayMs(nowMs) > 0) continue;
-    const byteCount = controller.getBytesPerMs() * 25;
+    const byteCount = nowMs === 0 ? 300 : controller.getBytesPerMs() * 25;
     controller.recordMessage(0, byteCount, nowMs);
     if (nowMs >= 3_000) {
       sentByteCount += byteCount;

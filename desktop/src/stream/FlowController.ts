@@ -25,6 +25,7 @@ export class FlowController {
   private readonly unacknowledgedMessages: SentMessage[] = [];
   private unacknowledgedByteCount = 0;
   private readonly roundTripsMs: number[] = [];
+  /** 0 until a small message is acknowledged, which underestimates the capacity until then. */
   private minRoundTripMs = 0;
   private lastAcknowledgedAtMs = 0;
   private sampledByteCount = 0;
@@ -58,13 +59,8 @@ export class FlowController {
     this.unacknowledgedMessages.shift();
     this.unacknowledgedByteCount -= message.byteCount;
 
-    const roundTripMs = nowMs - message.sentAtMs;
-    const isSmall = message.byteCount < MIN_SAMPLE_BYTE_COUNT;
-    // A large message includes its own transmission, so it may lower the minimum but not raise it.
-    if (isSmall || this.roundTripsMs.length === 0 || roundTripMs < this.minRoundTripMs) {
-      this.recordRoundTrip(roundTripMs);
-    }
-    if (!isSmall) this.recordCapacity(message, nowMs);
+    if (message.byteCount < MIN_SAMPLE_BYTE_COUNT) this.recordRoundTrip(nowMs - message.sentAtMs);
+    else this.recordCapacity(message, nowMs);
     this.lastAcknowledgedAtMs = nowMs;
   }
 
@@ -75,6 +71,8 @@ export class FlowController {
   }
 
   private recordCapacity({ sentAtMs, byteCount }: SentMessage, nowMs: number): void {
+    // A large message includes its own transmission, so it may lower the minimum but not raise it.
+    if (nowMs - sentAtMs < this.minRoundTripMs) this.recordRoundTrip(nowMs - sentAtMs);
     // An empty message would have been acknowledged at this time.
     const earliestMs = Math.max(sentAtMs + this.minRoundTripMs, this.lastAcknowledgedAtMs);
     this.sampledByteCount = this.sampledByteCount * SAMPLE_DECAY + byteCount;

@@ -7,6 +7,8 @@ import type { FrameStream, FrameStreamListener, PenActivity, SourceGeometry } fr
 import type { WorkerCommand, WorkerEvent } from './workerMessages';
 
 const RESTART_DELAY_MS = 500;
+/** Frequent, short collections also free the pixel buffers that dead objects still hold. */
+const YOUNG_GENERATION_MB = 3;
 
 /** What a restarted worker needs in order to continue a session. */
 interface SessionState {
@@ -26,7 +28,9 @@ export function createWorkerFrameStream(createWorker = createStreamWorker): Fram
 
 function createStreamWorker(): Worker {
   // The extension is .ts in the source and .js in the bundle.
-  return new Worker(path.join(__dirname, `streamWorker${path.extname(__filename)}`));
+  return new Worker(path.join(__dirname, `streamWorker${path.extname(__filename)}`), {
+    resourceLimits: { maxYoungGenerationSizeMb: YOUNG_GENERATION_MB },
+  });
 }
 
 class WorkerFrameStream implements FrameStream {

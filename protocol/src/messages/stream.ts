@@ -29,6 +29,7 @@ const frameRectangleSchema = z.object({
   y: offsetSchema,
   width: sideSchema,
   height: sideSchema,
+  /** A JPEG can be smaller than its rectangle, and is stretched to fill it. */
   encoding: z.enum(['png', 'jpeg']),
   data: z.custom<Uint8Array>((value) => value instanceof Uint8Array),
 });
@@ -41,6 +42,7 @@ export const frameMessageSchema = z.object({
   sourceRevision: sourceRevisionSchema,
   /** The pixel grid that `rectangles` update, and the part of the source that it covers. */
   picture: viewportSchema,
+  /** Drawn in order. The first frame of each `picture` covers all of it. */
   rectangles: z.array(frameRectangleSchema),
   /** The last pen sample injected before the capture; null before the first one. */
   penTimestamp: timestampSchema.nullable(),
