@@ -1,4 +1,4 @@
-import type { PenSample } from '@nibwire/protocol';
+import { isInContact, type PenSample } from '@nibwire/protocol';
 
 const MAX_SEGMENT_SAMPLE_COUNT = 64;
 const MAX_SEGMENT_COUNT = 200;
@@ -8,10 +8,6 @@ export interface InkSegment {
   id: number;
   strokeId: number;
   samples: PenSample[];
-}
-
-export function isInContact({ phase }: PenSample): boolean {
-  return phase === 'down' || phase === 'move';
 }
 
 /** Unchanged segments keep their identity. Beyond `MAX_SEGMENT_COUNT` the oldest is dropped. */

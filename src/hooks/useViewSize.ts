@@ -8,7 +8,8 @@ export function useViewSize(): [Size | null, (event: LayoutChangeEvent) => void]
 
   function handleLayout({ nativeEvent }: LayoutChangeEvent): void {
     const { width, height } = nativeEvent.layout;
-    setSize(width > 0 && height > 0 ? { width, height } : null);
+    // A hidden screen can report an empty layout.
+    if (width > 0 && height > 0) setSize({ width, height });
   }
 
   return [size, handleLayout];

@@ -1,7 +1,7 @@
-import type { PenSample, Size } from '@nibwire/protocol';
+import { isInContact, type PenSample, type Size } from '@nibwire/protocol';
 import { useCallback, useEffect, useRef, useState } from 'react';
 
-import { addInkSample, type InkSegment, isInContact } from '@/domain/testPadInk';
+import { addInkSample, type InkSegment } from '@/domain/testPadInk';
 import { isStylus } from '@/input/pointerUpdate';
 import type { PointerCapabilities, RawPointerEvent } from '@/input/types';
 
