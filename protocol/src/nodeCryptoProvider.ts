@@ -20,13 +20,13 @@ type CipherArguments = [
 ];
 
 /** The part of `node:crypto` that react-native-quick-crypto also implements. */
-export interface NodeCryptoApi {
+interface NodeCryptoApi {
   randomBytes(byteCount: number): Uint8Array;
   createCipheriv(...args: CipherArguments): NodeCipher & { getAuthTag(): Uint8Array };
   createDecipheriv(...args: CipherArguments): NodeCipher & { setAuthTag(tag: Uint8Array): unknown };
 }
 
-/** Every result is a plain Uint8Array: `Buffer.slice` does not copy, and worklets reject Buffers. */
+/** Results are plain Uint8Arrays: `Buffer.slice` does not copy, and worklets reject Buffers. */
 export function createNodeCryptoProvider(crypto: NodeCryptoApi): CryptoProvider {
   return {
     getRandomBytes: (byteCount) => new Uint8Array(crypto.randomBytes(byteCount)),

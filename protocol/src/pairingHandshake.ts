@@ -15,16 +15,13 @@ import { SecureChannel } from './SecureChannel';
 
 const CODE_DIGIT_COUNT = 6;
 
-export type AppPairingChannel = SecureChannel<
-  typeof appPairingEvents,
-  typeof companionPairingEvents
->;
-export type CompanionPairingChannel = SecureChannel<
+type AppPairingChannel = SecureChannel<typeof appPairingEvents, typeof companionPairingEvents>;
+type CompanionPairingChannel = SecureChannel<
   typeof companionPairingEvents,
   typeof appPairingEvents
 >;
 
-export interface InitiatedPairing {
+interface InitiatedPairing {
   auth: PairingAuth;
   /** The argument of `pair:request`. It commits to `nonce`. */
   request: Uint8Array;

@@ -12,7 +12,7 @@ export type AppSessionChannel = SecureChannel<
   typeof appSessionEvents,
   typeof companionSessionEvents
 >;
-export type CompanionSessionChannel = SecureChannel<
+type CompanionSessionChannel = SecureChannel<
   typeof companionSessionEvents,
   typeof appSessionEvents
 >;

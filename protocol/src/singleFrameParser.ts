@@ -30,7 +30,7 @@ class SingleFrameDecoder extends Decoder {
 }
 
 /**
- * Socket.IO's `parser` option. The default parser sends a binary event as two WebSocket frames; this
- * one sends one: the length of the event's name, the name, the data. Other packets are unchanged.
+ * Socket.IO's `parser` option. The default parser sends a binary event as two WebSocket frames;
+ * this one sends one: the name's length, the name, the data. Other packets are unchanged.
  */
 export const singleFrameParser = { Encoder: SingleFrameEncoder, Decoder: SingleFrameDecoder };

@@ -94,7 +94,7 @@ export class ClientSession {
     if (link && !this.isAllowed(link.address)) this.supervisor.connect();
   }
 
-  /** Closes the link without ending the session. It needs no timer: they pause in the background. */
+  /** Closes the link and keeps the session. It uses no timer: timers pause in the background. */
   suspend(): void {
     const { state } = this.options;
     this.releaseInput();

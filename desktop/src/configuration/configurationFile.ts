@@ -26,7 +26,7 @@ export type Configuration = Omit<z.infer<typeof configurationSchema>, 'formatVer
 
 const newerFormatSchema = z.object({ formatVersion: z.int().gt(FORMAT_VERSION) });
 
-/** Returns null when the file does not exist. Throws a StartupError when its content is unusable. */
+/** Returns null when the file does not exist. Throws a StartupError when it is unusable. */
 export function readConfigurationFile(filePath: string): Configuration | null {
   if (!existsSync(filePath)) return null;
   const content = parseJson(readFileSync(filePath, 'utf8'));

@@ -8,7 +8,7 @@ import { z } from 'zod';
 
 const commonFieldsSchema = z.object({ protocolVersion: z.int(), hostId: z.string().optional() });
 
-/** `wrongHost` comes first: the version of a computer that the app is not looking for is irrelevant. */
+/** `wrongHost` comes first: another computer's version must not stop the app's retries. */
 export function parseConnectionAuth(auth: unknown, hostId: string): ConnectionAuth | Refusal {
   const commonFields = commonFieldsSchema.safeParse(auth).data;
   if (commonFields?.hostId && commonFields.hostId !== hostId) return { reason: 'wrongHost' };

@@ -23,7 +23,7 @@ export const RAW_CREDENTIALS: SessionCredentials = {
 };
 
 /** Each function takes the next connection of the app up to the step that it names. */
-export interface RawCompanion {
+interface RawCompanion {
   port: number;
   credentials: SessionCredentials;
   acceptSocket: () => Promise<{ peer: RawPeer; request: IncomingMessage }>;

@@ -3,7 +3,7 @@ import fc from 'fast-check';
 import type { RawPeer } from '../../../dev/testing/rawLink/RawPeer';
 
 /** A WebSocket frame, unencrypted bytes under an event name, or an encrypted payload. */
-export type MalformedMessage =
+type MalformedMessage =
   | { frame: string | Uint8Array }
   | { event: string; data: Uint8Array }
   | { event: string; payload: unknown };

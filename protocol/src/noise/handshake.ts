@@ -23,7 +23,7 @@ export interface HandshakeResult {
   remotePayload: Uint8Array;
 }
 
-export interface PendingHandshake {
+interface PendingHandshake {
   request: Uint8Array;
   /** Throws when `response` is not authentic. */
   readResponse: (response: Uint8Array) => HandshakeResult;

@@ -16,7 +16,7 @@ const TRANSITIONS: Record<PairingStep, Partial<Record<PairingAction, PairingStep
   approved: {},
 };
 
-/** Returns null when `action` is invalid in `step`. Denial, timeout and disconnection end any step. */
+/** Returns null when `action` is invalid in `step`. A closed connection ends any step. */
 export function getNextPairingStep(step: PairingStep, action: PairingAction): PairingStep | null {
   return TRANSITIONS[step][action] ?? null;
 }

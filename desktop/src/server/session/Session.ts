@@ -43,7 +43,7 @@ export class Session {
       onSourceClose: (source) => sendMessage('source:closed', { source }),
       onSourceChange: (activeSource) => sendMessage('source:changed', activeSource),
       onGeometryChange: (geometry) => {
-        runGuarded('lifting the pen', () => this.injector.setSource(geometry));
+        this.injector.setSource(geometry);
         frameStream.setSource(geometry);
       },
     });
@@ -65,7 +65,7 @@ export class Session {
 
   close(): void {
     const { frameStream, runGuarded } = this.context;
-    runGuarded('releasing input', () => this.injector.releaseAll());
+    this.injector.releaseAll();
     runGuarded('ending the stream', () => frameStream.endSession());
     runGuarded('allowing idle sleep', () => this.allowIdleSleep?.());
     this.linkTimer.stop();
@@ -73,7 +73,7 @@ export class Session {
   }
 
   private dispatchMessage(message: AppSessionMessage): void {
-    const { frameStream, platform, runGuarded, onInput } = this.context;
+    const { frameStream, platform, runGuarded } = this.context;
     switch (message.event) {
       case 'frame:ack':
         return frameStream.acknowledgeMessage(message.payload.frameId);
@@ -95,11 +95,15 @@ export class Session {
       case 'session:end':
         return this.connection.close();
       default:
-        if (this.backlogDetector.hasBacklog()) return this.connection.close();
-        this.injectInput(message);
-        if (message.event !== 'pen') frameStream.notifyInput();
-        return onInput(message);
+        return this.handleInput(message);
     }
+  }
+
+  private handleInput(message: InputMessage): void {
+    if (this.backlogDetector.hasBacklog()) return this.connection.close();
+    this.injectInput(message);
+    if (message.event !== 'pen') this.context.frameStream.notifyInput();
+    this.context.onInput(message);
   }
 
   private injectInput({ event, payload }: InputMessage): void {
@@ -128,8 +132,8 @@ export class Session {
     try {
       this.injector.injectKey(message);
     } catch (error) {
-      if (error instanceof RangeError) this.connection.refuse({ reason: 'tooManyHeldKeys' });
-      throw error;
+      if (!(error instanceof RangeError)) throw error;
+      this.connection.refuse({ reason: 'tooManyHeldKeys' });
     }
   }
 
