@@ -47,6 +47,12 @@ export const GetSystemMetrics = declareUser32<[index: number], number>(
   ['int32'],
 );
 
+export const SetProcessDpiAwarenessContext = declareUser32<[context: number], number>(
+  'SetProcessDpiAwarenessContext',
+  BOOL,
+  ['intptr'],
+);
+
 export const SetThreadDpiAwarenessContext = declareUser32<[context: number], Pointer | null>(
   'SetThreadDpiAwarenessContext',
   POINTER,

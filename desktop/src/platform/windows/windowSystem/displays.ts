@@ -8,6 +8,7 @@ import {
   GetSystemMetrics,
   MONITORINFOEXW,
   MONITORINFOF_PRIMARY,
+  SetProcessDpiAwarenessContext,
   SetThreadDpiAwarenessContext,
   SM_CXVIRTUALSCREEN,
   SM_CYVIRTUALSCREEN,
@@ -18,6 +19,8 @@ import { collectHandles, convertRect, createEmptyRect } from '../bindings/windef
 
 /** Makes the calling thread's coordinates physical pixels on every display, whatever its scale. */
 export function enableDpiAwareness(): void {
+  // The process default covers the threads of DXGI. It can be set only once, so this may fail.
+  SetProcessDpiAwarenessContext(DPI_AWARENESS_CONTEXT_PER_MONITOR_AWARE);
   SetThreadDpiAwarenessContext(DPI_AWARENESS_CONTEXT_PER_MONITOR_AWARE);
 }
 
