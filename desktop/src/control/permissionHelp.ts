@@ -13,13 +13,13 @@ export const PERMISSION_HELP: Record<Permission, PermissionHelp> = {
   screenRecording: {
     title: 'Screen Recording',
     purpose: 'Needed to show this screen',
-    fix: 'In System Settings > Privacy & Security > Screen Recording, turn on the terminal app that runs Nibwire. Reopen it if macOS asks.',
+    fix: 'In System Settings > Privacy & Security > Screen Recording, turn on the terminal app that runs Nibwire. If the device then shows only the wallpaper, quit and reopen that app.',
     commands: [],
   },
   accessibility: {
     title: 'Accessibility',
     purpose: 'Needed to send pen input',
-    fix: 'In System Settings > Privacy & Security > Accessibility, turn on the terminal app that runs Nibwire.',
+    fix: 'In System Settings > Privacy & Security > Accessibility (Device Control and Data Access on macOS 27), turn on the terminal app that runs Nibwire.',
     commands: [],
   },
   uinput: {
