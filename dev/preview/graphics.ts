@@ -7,10 +7,7 @@ import type { Graphics } from '@/stream/types';
 export function createPreviewGraphics(): Graphics {
   return {
     skia: Skia,
-    decodeImage(bytes) {
-      const encodedImage = createEncodedImage(Skia, bytes);
-      return Promise.resolve(encodedImage);
-    },
+    decodeImage: (bytes) => Promise.resolve(createEncodedImage(Skia, bytes)),
     async waitForUiFrame() {
       await new Promise(requestAnimationFrame);
       await new Promise(requestAnimationFrame);

@@ -5,7 +5,7 @@ export type SkiaApi = typeof Skia;
 
 export interface Graphics {
   skia: SkiaApi;
-  /** Decodes a PNG or JPEG off the UI thread. The caller disposes the image. */
+  /** Decodes a PNG or JPEG, a large one on a thread of its own. The caller disposes the image. */
   decodeImage(bytes: Uint8Array): Promise<SkImage>;
   /** Resolves when the UI thread has drawn with every shared value that was set before the call. */
   waitForUiFrame(): Promise<void>;

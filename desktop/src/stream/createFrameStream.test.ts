@@ -119,6 +119,21 @@ describe('refinement', () => {
     expect([...pixels.subarray(0, 3)]).toEqual([0xff0000, 0x0000ff, 0xff0000]);
   });
 
+  it('waits for the end of an open stroke', async () => {
+    await startStream({ size: LARGE_SIZE });
+    movePen(DOT);
+    screen.drawPattern(() => 0x808080);
+    await waitForMessage();
+
+    const strokeEndMs = performance.now() + 200;
+    await waitUntil(() => {
+      movePen(DOT);
+      return performance.now() > strokeEndMs;
+    });
+
+    expect(getSentArea('png')).toBe(0);
+  });
+
   it('refines a static part while a video plays beside it', async () => {
     await startStream({ size: LARGE_SIZE });
     let videoFrameIndex = 0;

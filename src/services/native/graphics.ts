@@ -9,7 +9,7 @@ import {
 import { createEncodedImage } from '@/stream/createEncodedImage';
 import type { Graphics } from '@/stream/types';
 
-/** A smaller image decodes in less time than a round trip to another runtime takes. */
+/** Skia decodes a smaller image when it draws it, faster than a call to another runtime returns. */
 const MIN_BACKGROUND_PIXEL_COUNT = 128 * 128;
 
 export function createNativeGraphics(): Graphics {
@@ -20,10 +20,9 @@ export function createNativeGraphics(): Graphics {
     async decodeImage(bytes) {
       const encodedImage = createEncodedImage(Skia, bytes);
       const pixelCount = encodedImage.width() * encodedImage.height();
+      if (pixelCount < MIN_BACKGROUND_PIXEL_COUNT) return encodedImage;
       try {
-        return pixelCount < MIN_BACKGROUND_PIXEL_COUNT
-          ? rasterizeImage(encodedImage)
-          : await runOnRuntimeAsync(decoderRuntime, rasterizeImage, encodedImage);
+        return await runOnRuntimeAsync(decoderRuntime, rasterizeImage, encodedImage);
       } finally {
         encodedImage.dispose();
       }
