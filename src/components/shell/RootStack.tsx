@@ -1,3 +1,4 @@
+import { NavigationBar } from 'expo-navigation-bar';
 import { Stack, ThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
@@ -15,6 +16,8 @@ export function RootStack(): ReactNode {
         <ThemeProvider value={navigationTheme}>
           <AccentScope>
             <StatusBar style="light" />
+            {/* Shows the bar again after Canvas: without a mounted entry it keeps its last state. */}
+            <NavigationBar hidden={false} />
             <Stack screenOptions={{ headerShown: false }}>
               <Stack.Screen name="(tabs)" />
               <Stack.Screen name="canvas" options={{ animation: 'fade' }} />
