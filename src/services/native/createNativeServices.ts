@@ -21,7 +21,8 @@ export function createNativeServices(): AppServices {
   return {
     deviceName: deviceName?.trim() || 'Android',
     createId: randomUUID,
-    openDatabase: () => openDatabaseAsync('nibwire.db'),
+    // Retry opens it again, and a shared connection closes when either handle is garbage-collected.
+    openDatabase: () => openDatabaseAsync('nibwire.db', { useNewConnection: true }),
     secureStorage,
     crypto: createNodeCryptoProvider(QuickCrypto),
     discovery: combineDiscoveries([usbDiscovery, mdnsDiscovery]),
