@@ -8,11 +8,13 @@ const LINK_LOCAL_IPV6_PATTERN = /^fe80:|%/i;
 
 export const mdnsDiscovery: Discovery = {
   subscribe(listener) {
+    // `getServices` loses a service's addresses when Android finds it again on another network.
+    const servicesByName = new Map<string, Service>();
     const zeroconf = new Zeroconf();
-    zeroconf.on('update', () =>
-      listener(Object.values(zeroconf.getServices()).flatMap(parseService)),
-    );
-    // An `error` event without a listener throws. "Add by address" works without discovery.
+    zeroconf.on('resolved', (service) => servicesByName.set(service.name, service));
+    zeroconf.on('remove', (name) => servicesByName.delete(name));
+    zeroconf.on('update', () => listener([...servicesByName.values()].flatMap(parseService)));
+    // "Add by address" works without discovery.
     zeroconf.on('error', (error) => console.warn(`mDNS discovery failed: ${error.message}`));
     zeroconf.scan({ type: MDNS_SERVICE_TYPE });
     return () => {
@@ -22,7 +24,7 @@ export const mdnsDiscovery: Discovery = {
   },
 };
 
-/** Returns no computer for a service that is not resolved yet or has an invalid TXT record. */
+/** Returns no computer for a service with an invalid TXT record. */
 function parseService({ txt, addresses, port }: Service): DiscoveredComputer[] {
   const hostInfo = hostInfoSchema.safeParse(txt);
   if (!hostInfo.success) return [];
