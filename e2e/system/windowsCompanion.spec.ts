@@ -12,9 +12,9 @@ import { test as windowsTest } from './windowsFixtures';
 const WINDOW_BOUNDS = { x: 200, y: 100, width: 400, height: 300 };
 
 const test = windowsTest.extend<{ session: WineSession }>({
-  session: async ({ desktop }, provideFixture) => {
+  session: async ({ desktop }, provide) => {
     const session = await WineSession.start(desktop);
-    await provideFixture(session);
+    await provide(session);
     await session.stop();
   },
 });

@@ -21,28 +21,28 @@ export const test = baseTest.extend<TestFixtures, { sharedDesktop: WineDesktop }
   fakeLibraries: [[], { option: true }],
 
   sharedDesktop: [
-    async ({}, provideFixture) => {
+    async ({}, provide) => {
       const desktop = await WineDesktop.start();
-      await provideFixture(desktop);
+      await provide(desktop);
       await desktop.stop();
     },
     { scope: 'worker', timeout: SETUP_TIMEOUT_MS },
   ],
 
-  desktop: async ({ sharedDesktop, keyboardLayout }, provideFixture) => {
+  desktop: async ({ sharedDesktop, keyboardLayout }, provide) => {
     await sharedDesktop.setKeyboardLayout(keyboardLayout);
-    await provideFixture(sharedDesktop);
+    await provide(sharedDesktop);
   },
 
-  driver: async ({ desktop, fakeLibraries }, provideFixture) => {
+  driver: async ({ desktop, fakeLibraries }, provide) => {
     const driver = await startPlatformDriver(desktop, fakeLibraries);
-    await provideFixture(driver);
+    await provide(driver);
     await driver.process.stop();
   },
 
-  openWindow: async ({ desktop }, provideFixture) => {
+  openWindow: async ({ desktop }, provide) => {
     const windows: TestWindow[] = [];
-    await provideFixture(async (options) => {
+    await provide(async (options) => {
       const window = await TestWindow.open(desktop, options);
       windows.push(window);
       return window;

@@ -6,7 +6,7 @@ import type { PlatformDriver } from '../../dev/wine/startPlatformDriver';
 import { test as windowsTest } from './windowsFixtures';
 
 const test = windowsTest.extend<{ window: TestWindow }>({
-  window: async ({ openWindow }, provideFixture) => provideFixture(await openWindow()),
+  window: async ({ openWindow }, provide) => provide(await openWindow()),
 });
 
 async function tapKeys(driver: PlatformDriver, codes: KeyCode[]) {
