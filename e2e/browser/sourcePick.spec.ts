@@ -44,3 +44,12 @@ test('leaves Canvas open when it is dismissed', async ({ app, computer, page }) 
 
   await expect(page).toHaveURL(/\/canvas$/);
 });
+
+test('lists a window that opens while it is shown', async ({ app, computer, page }) => {
+  await app.pairWith(computer);
+  await expect(page.getByRole('radio', { name: 'Display 1' })).toBeVisible();
+
+  computer.platform.windowSystem.addWindow({ id: 'notes', title: 'Lecture notes' });
+
+  await expect(page.getByRole('radio', { name: 'Lecture notes' })).toBeVisible();
+});

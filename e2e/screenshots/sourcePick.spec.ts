@@ -22,20 +22,24 @@ test('Source Pick with 200 windows', async ({ app, startComputer, page }) => {
 });
 
 test('Source Pick without a list', async ({ app, computer, page }) => {
-  let isLinkSilent = false;
+  let isSessionSilent = true;
   await page.routeWebSocket(/socket\.io/, (socket) => {
-    socket.connectToServer().onMessage((message) => isLinkSilent || socket.send(message));
+    const isSession = computer.companion.getState().pairedDevices.length > 0;
+    socket.connectToServer().onMessage((message) => {
+      if (!(isSession && isSessionSilent)) socket.send(message);
+    });
   });
   computer.platform.windowSystem.closeWindow('paint');
   computer.platform.windowSystem.closeWindow('document');
   await app.pairWith(computer);
+  await saveScreenshot(page, 'sources-loading');
+
+  isSessionSilent = false;
+  await app.changeNetwork({ type: 'lan', ipAddress: '192.0.2.32' });
   await expect(app.getHeading('No open windows')).toBeVisible();
   await saveScreenshot(page, 'sources-empty');
 
-  isLinkSilent = true;
-  await app.getButton('Refresh').click();
-  await saveScreenshot(page, 'sources-loading');
-
+  isSessionSilent = true;
   await expect(app.getHeading('Couldn’t get the list')).toBeVisible();
   await saveScreenshot(page, 'sources-failed');
 });

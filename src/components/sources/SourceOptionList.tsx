@@ -3,7 +3,6 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SectionList, View } from 'react-native';
 
-import { Button } from '@/components/ui/Button';
 import { Section } from '@/components/ui/Section';
 import { StatusMessage } from '@/components/ui/StatusMessage';
 import { TextField } from '@/components/ui/TextField';
@@ -20,14 +19,9 @@ const MIN_SEARCHABLE_OPTION_COUNT = 13;
 interface SourceOptionListProps {
   options: SourceOption[];
   onSelect: (source: SourceRef) => void;
-  onRefresh: () => void;
 }
 
-export function SourceOptionList({
-  options,
-  onSelect,
-  onRefresh,
-}: SourceOptionListProps): ReactNode {
+export function SourceOptionList({ options, onSelect }: SourceOptionListProps): ReactNode {
   const { t } = useTranslation('sources');
   const columnCount = useWindowClass().isWide ? 2 : 1;
   const [query, setQuery] = useState('');
@@ -60,9 +54,7 @@ export function SourceOptionList({
         icon="browsers-outline"
         title={t('noWindows.title')}
         message={t('noWindows.message')}
-      >
-        <Button variant="secondary" label={t('noWindows.action')} onPress={onRefresh} />
-      </StatusMessage>
+      />
     </View>
   );
 

@@ -39,7 +39,7 @@ export function SourcePickSheet(): ReactNode {
       onHidden={router.back}
     >
       {Array.isArray(options) ? (
-        <SourceOptionList options={options} onSelect={chooseSource} onRefresh={reloadOptions} />
+        <SourceOptionList options={options} onSelect={chooseSource} />
       ) : (
         <ScrollView contentContainerClassName="min-h-64 justify-center py-6">
           {options === 'loading' ? (

@@ -1,3 +1,4 @@
+import { usePathname } from 'expo-router';
 import { useEffect, type ReactNode } from 'react';
 import { View } from 'react-native';
 import Animated, { FadeInDown } from 'react-native-reanimated';
@@ -13,6 +14,8 @@ const DURATION_WITH_ACTION_MS = 6_000;
 
 export function ToastHost(): ReactNode {
   const insets = useSafeAreaInsets();
+  // On a phone, the toolbar takes the bottom of Canvas.
+  const positionClass = usePathname() === '/canvas' ? 'top-14' : 'bottom-20';
   const toast = useToastStore((state) => state.toast);
   const dismissToast = useToastStore((state) => state.dismissToast);
 
@@ -29,8 +32,8 @@ export function ToastHost(): ReactNode {
     // Without an action the toast lets the pen draw through it.
     <View
       pointerEvents={action ? 'box-none' : 'none'}
-      className="absolute inset-x-4 bottom-20 items-center"
-      style={{ marginBottom: insets.bottom }}
+      className={`absolute inset-x-4 items-center ${positionClass}`}
+      style={{ marginTop: insets.top, marginBottom: insets.bottom }}
     >
       <Animated.View key={message} entering={FadeInDown} style={{ maxWidth: '100%' }}>
         <View

@@ -1,15 +1,19 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { startPolling } from '@/services/startPolling';
+
 import { useSessionStore, useStores } from '../useStores';
 import { describeSources, type SourceOption } from './describeSources';
+
+const POLL_INTERVAL_MS = 2_000;
 
 interface SourceOptionsQuery {
   options: SourceOption[] | 'loading' | 'failed';
   reloadOptions: () => void;
 }
 
-/** Asks the computer for its sources once it is connected, and again after a reconnection. */
+/** Follows the computer's sources, so that a window opened meanwhile appears by itself. */
 export function useSourceOptions(): SourceOptionsQuery {
   const { t } = useTranslation('sources');
   const { sessionController } = useStores();
@@ -19,10 +23,11 @@ export function useSourceOptions(): SourceOptionsQuery {
 
   useEffect(() => {
     if (sessionState === 'connecting') return;
-    sessionController.listSources().then(
-      (sources) => setOptions(describeSources(sources, t)),
-      () => setOptions('failed'),
-    );
+    return startPolling({
+      intervalMs: POLL_INTERVAL_MS,
+      fetchValue: () => sessionController.listSources().catch(() => null),
+      onValue: (sources) => setOptions(sources ? describeSources(sources, t) : 'failed'),
+    });
   }, [sessionController, sessionState, reloadCount, t]);
 
   function reloadOptions(): void {
