@@ -10,6 +10,10 @@ import type { PictureLayout } from './PictureLayout';
 import { getArea, getTotalArea, mergeRectangles } from './rectangles';
 import { Refiner } from './Refiner';
 
+const MAX_INK_FRACTION = 0.5;
+/** A change after a pause may be the only one, so sharpness counts for more than frame rate. */
+const SINGLE_CHANGE_BUDGET_RATIO = 2;
+
 interface FrameProducerOptions {
   capturer: ScreenCapturer;
   layout: PictureLayout;
@@ -108,20 +112,31 @@ export class FrameProducer {
     this.needsFullFrame = false;
     this.captureRegions([captureBounds]);
     this.poller?.activateSourcePolling();
-    await this.sendChange([{ x: 0, y: 0, width: picture.width, height: picture.height }]);
+    await this.sendRectangles([{ x: 0, y: 0, width: picture.width, height: picture.height }]);
   }
 
   private async sendChanges(): Promise<void> {
     const penRegion = this.options.penTracker.getActiveRegion();
-    const isNearPenOnly = penRegion && getTotalArea(this.invalidRegions) <= getArea(penRegion);
-    // Applications report far more than they draw, so the ink goes out before the rest is compared.
-    if (penRegion && !isNearPenOnly && !this.refiner.isInMotion(performance.now())) {
-      await this.sendChange(this.captureRegions(clipRegions(this.invalidRegions, penRegion)));
-      if (this.isStopped) return;
-    }
+    const isSmallCapture = penRegion && getTotalArea(this.invalidRegions) <= getArea(penRegion);
+    const unsentRectangles = penRegion && !isSmallCapture ? await this.sendInk(penRegion) : [];
+    if (this.isStopped) return;
     const dirtyRectangles = this.captureRegions(this.invalidRegions.splice(0));
-    if (dirtyRectangles.length > 0 && !isNearPenOnly) this.poller?.activateSourcePolling();
-    await this.sendChange(dirtyRectangles);
+    if (dirtyRectangles.length > 0 && !isSmallCapture) this.poller?.activateSourcePolling();
+    await this.sendRectangles(mergeRectangles([...dirtyRectangles, ...unsentRectangles]));
+  }
+
+  /**
+   * Applications report far more than they draw, so ink is sent before the rest is captured.
+   * A change that fills `penRegion` is part of a larger one: it is returned, to be sent with that.
+   */
+  private async sendInk(penRegion: Rectangle): Promise<Rectangle[]> {
+    if (this.refiner.isInMotion(performance.now())) return [];
+    const regions = clipRegions(this.invalidRegions, penRegion);
+    const dirtyRectangles = this.captureRegions(regions);
+    if (getTotalArea(dirtyRectangles) > getTotalArea(regions) * MAX_INK_FRACTION)
+      return dirtyRectangles;
+    await this.sendRectangles(dirtyRectangles);
+    return [];
   }
 
   private captureRegions(regions: Rectangle[]): Rectangle[] {
@@ -129,9 +144,10 @@ export class FrameProducer {
     return this.picture.captureRegions(regions);
   }
 
-  private async sendChange(dirtyRectangles: Rectangle[]): Promise<void> {
+  private async sendRectangles(dirtyRectangles: Rectangle[]): Promise<void> {
     if (dirtyRectangles.length === 0) return;
-    const byteBudget = this.options.sender.getFrameByteBudget();
+    const budgetRatio = this.refiner.isInMotion(performance.now()) ? 1 : SINGLE_CHANGE_BUDGET_RATIO;
+    const byteBudget = this.options.sender.getFrameByteBudget() * budgetRatio;
     this.sendFrame(await this.changeEncoder.encodeChange(dirtyRectangles, byteBudget));
   }
 
