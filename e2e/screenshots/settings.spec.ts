@@ -22,17 +22,28 @@ const WAVE = createStroke(36, (progress) => ({
   y: 0.74 - 0.07 * Math.sin(progress * 2.6 * Math.PI),
 })).slice(0, 25);
 
-test('sections', async ({ page, settings }) => {
+const HELP_TOPICS = {
+  'help-windows-ink': 'Pressure on Windows',
+  'help-usb': 'Connect with USB',
+  'help-mac-permissions': 'Mac permissions',
+  'help-not-listed': 'My computer is not listed',
+};
+
+test('sections and help', async ({ app, page, settings }) => {
+  test.slow();
   await settings.open();
-  await saveScreenshot(page, 'settings-pen');
-  for (const section of ['Gestures', 'Connection', 'Appearance', 'Help', 'About']) {
+  for (const section of ['Pen', 'Gestures', 'Connection', 'Appearance', 'About', 'Help']) {
     await settings.showSection(section);
     await saveScreenshot(page, `settings-${section.toLowerCase()}`);
   }
-});
 
-test('changed settings', async ({ page, settings }) => {
-  await settings.open();
+  for (const [name, topic] of Object.entries(HELP_TOPICS)) {
+    await app.getButton(topic).click();
+    await app.getHeading(topic).waitFor();
+    await saveScreenshot(page, name);
+    if (await app.getButton('Back').isVisible()) await app.getButton('Back').click();
+  }
+
   await settings.showSection('Appearance');
   await settings.getControl('radio', 'Orange').click();
   await settings.getControl('switch', 'Fit beside toolbar').click();
@@ -48,34 +59,18 @@ test('changed settings', async ({ page, settings }) => {
   await saveScreenshot(page, 'settings-pen-changed');
 });
 
-for (const [topicId, name] of Object.entries({
-  windowsInk: 'help-windows-ink',
-  usb: 'help-usb',
-  macPermissions: 'help-mac-permissions',
-  notListed: 'help-not-listed',
-})) {
-  test(name, async ({ app, page }) => {
-    await app.open({ path: `/help/${topicId}` });
-    await app.getButton('Back').waitFor();
-    await saveScreenshot(page, name);
-  });
-}
-
-test('test pad without a session', async ({ app, fingers, page, settings }) => {
-  await app.open({ path: '/test-pad' });
-  await settings.testPad.waitFor();
+test('test pad with a finger', async ({ app, fingers, page, settings }) => {
+  await settings.open();
+  await settings.openTestPadScreen();
   await saveScreenshot(page, 'test-pad-empty');
-
   await fingers.drawStroke(await settings.locateOnTestPad(WAVE));
   await saveScreenshot(page, 'test-pad-not-supported');
-});
 
-test('test pad with tilt off and an ignored finger', async ({ app, fingers, page, settings }) => {
-  await settings.open();
+  await app.getButton('Back').click();
+  await settings.showSection('Pen');
   await settings.getControl('switch', 'Tilt').click();
   await settings.getControl('switch', 'Palm rejection').click();
-  if (await settings.testPad.isHidden()) await app.getButton('Try your pen').click();
-
+  await settings.openTestPadScreen();
   const dot = await settings.locateOnTestPad([{ x: 0.5, y: 0.2 }]);
   await fingers.drawStroke(dot);
   await fingers.drawStroke(dot);

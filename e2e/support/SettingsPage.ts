@@ -31,9 +31,16 @@ export class SettingsPage {
 
   /** Selects the section's tab in the wide layout, and scrolls to it in the narrow one. */
   async showSection(name: string) {
+    await this.app.getHeading('Settings').waitFor();
     const tab = this.app.page.getByRole('tab', { name, exact: true });
     if (await tab.isVisible()) await tab.click();
     else await this.app.getHeading(name).evaluate((heading) => heading.scrollIntoView());
+  }
+
+  async openTestPadScreen() {
+    await this.showSection('Help');
+    await this.app.getButton('Test pad').click();
+    await this.testPad.waitFor();
   }
 
   getControl(role: 'radio' | 'slider' | 'switch', name: string): Locator {

@@ -161,3 +161,17 @@ describe('tilt', () => {
     expect(samples).toMatchObject([{ tiltX: 0, tiltY: 0 }]);
   });
 });
+
+describe('capabilities', () => {
+  it.each([
+    { hasPressure: true, hasTilt: false },
+    { hasPressure: false, hasTilt: true },
+  ])('reports %j from the axes of the device', ({ hasPressure, hasTilt }) => {
+    const axes = { hasPressureAxis: hasPressure, hasTiltAxis: hasTilt };
+    const { input, stylus } = createTestInput({ axes });
+    const onStrokeStart = jest.fn();
+    input.events.on('strokeStart', onStrokeStart);
+    stylus.emitDown();
+    expect(onStrokeStart).toHaveBeenCalledWith({ kind: 'stylus', hasPressure, hasTilt });
+  });
+});

@@ -10,6 +10,7 @@ import { useSetting } from '@/hooks/settings/useSetting';
 import { useStreamingLink } from '@/hooks/settings/useStreamingLink';
 
 import { Footnote } from './Footnote';
+import { GroupHeading } from './GroupHeading';
 
 export function ConnectionSettings(): ReactNode {
   const { t } = useTranslation('settings');
@@ -23,6 +24,7 @@ export function ConnectionSettings(): ReactNode {
     <View>
       <View role="radiogroup" aria-label={t('link.title')}>
         <ListGroup>
+          <GroupHeading title={t('link.title')} />
           {PREFERRED_LINKS.map((link) => (
             <RadioRow
               key={link}

@@ -9,6 +9,7 @@ import { Text } from '@/components/ui/Text';
 import { WINDOWS_INK_TIPS } from '@/domain/windowsInk';
 
 import { Footnote } from './Footnote';
+import { GroupHeading } from './GroupHeading';
 import type { HelpTopicId } from './helpTopics';
 
 interface HelpEntryProps {
@@ -17,7 +18,12 @@ interface HelpEntryProps {
   text: string;
 }
 
-export function HelpArticle({ topicId }: { topicId: HelpTopicId }): ReactNode {
+interface HelpArticleProps {
+  topicId: HelpTopicId;
+  hasHeading?: boolean;
+}
+
+export function HelpArticle({ topicId, hasHeading = false }: HelpArticleProps): ReactNode {
   const { t } = useTranslation('settings');
 
   function listEntries(): HelpEntryProps[] {
@@ -35,6 +41,7 @@ export function HelpArticle({ topicId }: { topicId: HelpTopicId }): ReactNode {
   return (
     <View>
       <ListGroup>
+        {hasHeading && <GroupHeading title={t(`help.${topicId}.title`)} />}
         {listEntries().map((entry) => (
           <HelpEntry key={entry.title} {...entry} />
         ))}

@@ -15,14 +15,13 @@ export function MinPressureRow(): ReactNode {
   const percent = Math.round(minPressure * 100);
 
   return (
-    <View className="pt-3">
-      <View className="flex-row items-center justify-between gap-3 px-4">
+    <View className="px-4 pt-3">
+      <View className="flex-row items-center justify-between gap-3">
         <Text className="shrink">{t('minPressure.title')}</Text>
         <Text variant="label" color="secondary">
           {t('minPressure.value', { percent })}
         </Text>
       </View>
-      {/* Android's slider has 16 dp of its own padding at each end. */}
       <Slider
         accessibilityLabel={t('minPressure.title')}
         value={percent}
@@ -32,8 +31,9 @@ export function MinPressureRow(): ReactNode {
         thumbSize={20}
         thumbTintColor={colors.accent}
         minimumTrackTintColor={colors.accent}
+        // Android's theme makes this part of the track more transparent still.
         maximumTrackTintColor={colors.muted}
-        style={{ height: 48, marginHorizontal: 8 }}
+        style={{ height: 48 }}
       />
     </View>
   );

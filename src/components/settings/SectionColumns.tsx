@@ -12,7 +12,7 @@ import { TestPad } from './testPad/TestPad';
 
 const DETAILS: Partial<Record<SettingsSection['id'], ReactNode>> = {
   gestures: <GestureGuide />,
-  connection: <HelpArticle topicId="usb" />,
+  connection: <HelpArticle topicId="usb" hasHeading />,
   appearance: <AppearancePreview />,
 };
 
@@ -51,7 +51,7 @@ function HelpColumns(): ReactNode {
         <HelpMenu selectedTopicId={topicId} onSelectTopic={setTopicId} />
       </ScrollColumn>
       <ScrollColumn>
-        <HelpArticle topicId={topicId} />
+        <HelpArticle topicId={topicId} hasHeading />
       </ScrollColumn>
     </>
   );

@@ -23,25 +23,26 @@ export function TestPad(): ReactNode {
   const { values, capabilities, segments, handlePointerEvent, clearInk } = useTestPad(padSize);
 
   return (
-    <View className={`flex-1 gap-3 ${isShort ? 'flex-row' : ''}`}>
-      <View className={`gap-3 ${isShort ? 'w-52 pb-3' : 'flex-row'}`}>
-        <PressureReadout values={values} capabilities={capabilities} />
-        <TiltReadout values={values} capabilities={capabilities} />
-      </View>
-      <View className="flex-1">
-        <View className="flex-1 overflow-hidden rounded-lg border border-hairline bg-inset">
-          <View className="flex-1" onLayout={handlePadLayout}>
-            {padSize && <TestPadInk size={padSize} segments={segments} />}
-            {segments.length === 0 && <DrawingHint />}
-            <PointerView
-              accessibilityLabel={t('testPad.surface')}
-              onPointerEvent={handlePointerEvent}
-            />
-            {segments.length > 0 && <ClearButton onPress={clearInk} />}
-          </View>
+    <View className="flex-1">
+      <View className={`flex-1 gap-3 ${isShort ? 'flex-row' : 'flex-col'}`}>
+        <View className={`gap-3 ${isShort ? 'w-52' : 'flex-row'}`}>
+          <PressureReadout values={values} capabilities={capabilities} />
+          <TiltReadout values={values} capabilities={capabilities} />
         </View>
-        <ReceiverStatus />
+        <View
+          className="flex-1 overflow-hidden rounded-lg border border-hairline bg-inset"
+          onLayout={handlePadLayout}
+        >
+          {padSize && <TestPadInk size={padSize} segments={segments} />}
+          {segments.length === 0 && <DrawingHint />}
+          <PointerView
+            accessibilityLabel={t('testPad.surface')}
+            onPointerEvent={handlePointerEvent}
+          />
+          {segments.length > 0 && <ClearButton onPress={clearInk} />}
+        </View>
       </View>
+      <ReceiverStatus />
     </View>
   );
 }

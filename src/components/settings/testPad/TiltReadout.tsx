@@ -7,7 +7,8 @@ import { useSetting } from '@/hooks/settings/useSetting';
 
 import { ReadoutCard, type ReadoutProps } from './ReadoutCard';
 
-const MAX_TILT_DEGREES = 90;
+// Most digitizers report no more than this.
+const DIAL_RANGE_DEGREES = 60;
 
 export function TiltReadout({ values: { tiltX, tiltY }, capabilities }: ReadoutProps): ReactNode {
   const { t } = useTranslation('settings');
@@ -38,7 +39,7 @@ export function TiltReadout({ values: { tiltX, tiltY }, capabilities }: ReadoutP
 
 /** The pen seen from above: the needle points to where its top leans. */
 function TiltDial({ tiltX, tiltY }: { tiltX: number; tiltY: number }): ReactNode {
-  const leanFraction = Math.min(Math.hypot(tiltX, tiltY) / MAX_TILT_DEGREES, 1);
+  const leanFraction = Math.min(Math.hypot(tiltX, tiltY) / DIAL_RANGE_DEGREES, 1);
   const directionRadians = Math.atan2(tiltY, tiltX).toFixed(3);
 
   return (
