@@ -1,4 +1,4 @@
-import { expect, test } from '../support/canvasFixtures';
+import { expect, SMALL_VIEWPORT, test, VIEW_CENTER } from '../support/canvasFixtures';
 import {
   listStrokeStarts,
   listReceivedGestures,
@@ -6,13 +6,14 @@ import {
   listReceivedSamples,
 } from '../support/receivedInput';
 
-const VIEW_CENTER = { x: 640, y: 400 };
-const FINGERS = [560, 640, 720].map((x) => ({ x, y: 400 }));
+const FINGERS = [240, 320, 400].map((x) => ({ x, y: 200 }));
+
+test.use({ viewport: SMALL_VIEWPORT });
 
 test.beforeEach(({ canvas, computer }) => canvas.open(computer));
 
 test('sends a pinch and a pan together, and no ink', async ({ computer, fingers }) => {
-  await fingers.performGesture({ center: VIEW_CENTER, scale: 2, translation: { x: 128, y: 0 } });
+  await fingers.performGesture({ center: VIEW_CENTER, scale: 2, translation: { x: 64, y: 0 } });
 
   await expect
     .poll(() => listReceivedGestures(computer).at(-1))

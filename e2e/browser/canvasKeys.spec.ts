@@ -1,7 +1,7 @@
-import { expect, test } from '../support/canvasFixtures';
+import { expect, SMALL_VIEWPORT, test, VIEW_CENTER } from '../support/canvasFixtures';
 import { listReceivedKeys } from '../support/receivedInput';
 
-const VIEW_CENTER = { x: 640, y: 400 };
+test.use({ viewport: SMALL_VIEWPORT });
 
 test('a Mac gets Command, Option, Shift and Control, and no Win key', async ({
   canvas,

@@ -1,7 +1,9 @@
-import { expect, test } from '../support/canvasFixtures';
+import { expect, SMALL_VIEWPORT, test } from '../support/canvasFixtures';
 
 const KRITA = { name: 'Krita', isElevated: false };
 const KRITA_TIP_TITLE = 'Get pen pressure in Krita';
+
+test.use({ viewport: SMALL_VIEWPORT });
 
 test('shows the Windows Ink tip when Krita comes to the front', async ({
   page,

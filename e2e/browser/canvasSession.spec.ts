@@ -1,21 +1,70 @@
 import { PAINT_WINDOW } from '../../dev/fakeComputer/layout';
-import { expect, test } from '../support/canvasFixtures';
-import { CANVAS_STATES, removePairedDevice } from '../support/canvasStates';
+import { expect, SMALL_VIEWPORT, test, VIEW_CENTER } from '../support/canvasFixtures';
 import { listStrokeStarts } from '../support/receivedInput';
+import {
+  changeProtocolVersion,
+  removePairedDevices,
+  replaceSession,
+  stallCapture,
+} from '../support/sessionFaults';
 
-const VIEW_CENTER = { x: 640, y: 400 };
+test.use({ viewport: SMALL_VIEWPORT });
 
-for (const { heading, buttons, computerOptions, enter } of CANVAS_STATES) {
-  test(`"${heading}" offers a way forward`, async ({ page, app, canvas, startComputer }) => {
-    const computer = await startComputer({ hasPaintedDesktop: false, ...computerOptions });
-    await app.streamFrom(computer, 'Mountain lake');
+test('waits for the first frame', async ({ app, startComputer }) => {
+  await app.streamFrom(await startComputer({ shouldSendFrames: false }));
 
-    await enter?.({ app, canvas, computer });
+  await expect(app.getHeading('Waiting for the picture…')).toBeVisible();
+});
 
-    await expect(app.getHeading(heading)).toBeVisible();
-    await expect(page.getByRole('button')).toHaveText(buttons);
-  });
-}
+test('leads back to Connect when the computer is unreachable', async ({
+  app,
+  canvas,
+  computer,
+}) => {
+  await app.pairWith(computer);
+  await computer.companion.close();
+  await canvas.reopen(computer);
+  await expect(app.getHeading('Computer unreachable')).toBeVisible();
+
+  await app.getButton('Back to computers').click();
+
+  await expect(app.getComputerCard('Studio PC')).toBeVisible();
+});
+
+test('asks for an update when the protocol version differs', async ({
+  page,
+  app,
+  canvas,
+  computer,
+}) => {
+  await app.pairWith(computer);
+  await changeProtocolVersion(page);
+
+  await canvas.reopen(computer);
+
+  await expect(app.getHeading('Update the desktop companion')).toBeVisible();
+});
+
+test('shows a stalled capture until it works again', async ({ app, canvas, computer }) => {
+  await canvas.open(computer);
+
+  stallCapture(computer);
+  await expect(app.getHeading('The picture is paused')).toBeVisible();
+  computer.platform.capturer.setCaptureError(null);
+
+  await expect(canvas.picture).toBeVisible();
+});
+
+test('names a missing permission until it is granted', async ({ app, canvas, startComputer }) => {
+  const computer = await startComputer({ os: 'mac' });
+  await canvas.open(computer);
+
+  computer.platform.permissions.setPermission('accessibility', false);
+  await expect(app.getHeading('Allow Accessibility')).toBeVisible();
+  computer.platform.permissions.setPermission('accessibility', true);
+
+  await expect(canvas.picture).toBeVisible();
+});
 
 test('shows the input delay and the link', async ({ page, canvas, computer }) => {
   await canvas.open(computer);
@@ -41,18 +90,20 @@ test('resumes within 5 s of a network change, without pairing', async ({
   await expect(canvas.picture).toBeVisible({ timeout: 5_000 });
 });
 
-test('Reconnect resumes a session that the computer ended', async ({ app, canvas, computer }) => {
+test('Reconnect takes the computer back from another device', async ({ app, canvas, computer }) => {
   await canvas.open(computer);
-  computer.companion.disconnectDevice();
+  await replaceSession(computer);
+  await expect(app.getHeading('Another device took over')).toBeVisible();
 
   await app.getButton('Reconnect').click();
 
   await expect(canvas.picture).toBeVisible();
 });
 
-test('Pair again resumes after the device was removed', async ({ app, canvas, computer }) => {
+test('Pair again resumes after the key was refused', async ({ app, canvas, computer }) => {
   await canvas.open(computer);
-  removePairedDevice(computer);
+  removePairedDevices(computer);
+  await canvas.reopen(computer);
 
   await app.getButton('Pair again').click();
   await app.getButton('Codes match').click();
@@ -74,7 +125,7 @@ test.describe('a window source', () => {
     await expect(page.getByRole('alert')).toHaveText(
       'The window closed. Showing the whole screen.',
     );
-    await expect.poll(() => canvas.readPixel({ x: 1250, y: 400 })).not.toEqual([0, 0, 0]);
+    await expect.poll(() => canvas.readPixel({ x: 630, y: 200 })).not.toEqual([0, 0, 0]);
     await stylus.drawStroke([VIEW_CENTER]);
     await expect.poll(() => listStrokeStarts(computer)).toEqual([{ x: 960, y: 540 }]);
   });

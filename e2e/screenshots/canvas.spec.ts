@@ -1,9 +1,15 @@
 import type { Page } from '@playwright/test';
 
+import type { App } from '../support/App';
 import { expect, test } from '../support/canvasFixtures';
-import { CANVAS_STATES } from '../support/canvasStates';
 import { saveScreenshot } from '../support/saveScreenshot';
-import type { StylusPoint } from '../support/Stylus';
+import {
+  changeProtocolVersion,
+  removePairedDevices,
+  replaceSession,
+  stallCapture,
+} from '../support/sessionFaults';
+import { createLine, type StylusPoint } from '../support/Stylus';
 
 const MAC = { name: 'Design MacBook', os: 'mac' } as const;
 
@@ -28,10 +34,15 @@ function createLoops(center: StylusPoint, width: number): StylusPoint[] {
   });
 }
 
+async function saveState(app: App, name: string, heading: string) {
+  await expect(app.getHeading(heading)).toBeVisible();
+  await saveScreenshot(app.page, `canvas-state-${name}`);
+}
+
 test('painting', async ({ page, canvas, computer, stylus, fingers }) => {
   await canvas.open(computer);
   const sky = mapToPage(page, 640, 270);
-  await stylus.drawStroke(createLoops(sky, 460 * sky.scale));
+  await stylus.drawStroke(createLoops(sky, 460 * sky.scale), { batchSize: 10 });
   await expect(page.getByRole('alert')).toBeHidden();
   await fingers.press(await canvas.locateToolbarButton('Shift'));
   await stylus.moveTo(mapToPage(page, 900, 290));
@@ -74,8 +85,10 @@ test('toolbar positions', async ({ page, canvas, computer, fingers }) => {
   await canvas.getToolbarButton('Fold toolbar').click();
   await saveScreenshot(page, 'canvas-toolbar-folded');
 
-  await fingers.press(await canvas.locateToolbarButton('Unfold toolbar'));
-  await fingers.moveTo({ x: page.viewportSize()!.width - 130, y: 170 });
+  const handle = await canvas.locateToolbarButton('Unfold toolbar');
+  const target = { x: page.viewportSize()!.width - 130, y: 170 };
+  await fingers.press(handle);
+  for (const point of createLine(handle, target, 3)) await fingers.moveTo(point);
   await saveScreenshot(page, 'canvas-toolbar-dragged');
 });
 
@@ -101,12 +114,56 @@ test('notices', async ({ page, app, canvas, computer }) => {
   await saveScreenshot(page, 'canvas-disconnect');
 });
 
-for (const { name, heading, computerOptions, enter } of CANVAS_STATES) {
-  test(`state ${name}`, async ({ page, app, canvas, startComputer }) => {
-    const computer = await startComputer(computerOptions);
-    await app.streamFrom(computer, 'Mountain lake');
-    await enter?.({ app, canvas, computer });
-    await expect(app.getHeading(heading)).toBeVisible();
-    await saveScreenshot(page, `canvas-state-${name}`);
-  });
-}
+test('companion statuses', async ({ app, canvas, startComputer }) => {
+  const computer = await startComputer(MAC);
+  const { permissions, windowSystem } = computer.platform;
+  await canvas.open(computer, 'Mountain lake');
+
+  // Each status takes precedence over the ones before it.
+  stallCapture(computer);
+  await saveState(app, 'capture-stalled', 'The picture is paused');
+  windowSystem.minimizeWindow('paint');
+  await saveState(app, 'source-minimized', 'The window is minimised');
+  permissions.setPermission('accessibility', false);
+  await saveState(app, 'accessibility', 'Allow Accessibility');
+  permissions.setPermission('accessibility', true);
+  permissions.setPermission('screenRecording', false);
+  await saveState(app, 'screen-recording', 'Allow Screen Recording');
+  await app.setInBackground(true);
+  await saveState(app, 'reconnecting', 'Reconnecting…');
+});
+
+test('before the first frame', async ({ app, startComputer }) => {
+  const computer = await startComputer({ os: 'linux', shouldSendFrames: false });
+  await app.streamFrom(computer);
+  await saveState(app, 'waiting-for-frame', 'Waiting for the picture…');
+  computer.platform.permissions.setPermission('uinput', false);
+  await saveState(app, 'uinput', 'Allow pen input');
+});
+
+test('ended sessions', async ({ page, app, canvas, computer }) => {
+  await canvas.open(computer);
+  for (const [name, heading, endSession] of [
+    ['disconnected', 'Disconnected by the computer', () => computer.companion.disconnectDevice()],
+    ['replaced', 'Another device took over', () => replaceSession(computer)],
+  ] as const) {
+    await endSession();
+    await saveState(app, name, heading);
+    await app.getButton('Reconnect').click();
+    await canvas.waitForPicture();
+  }
+
+  removePairedDevices(computer);
+  await saveState(app, 'removed', 'This device was removed');
+  await canvas.reopen(computer);
+  await saveState(app, 'key-refused', 'This pairing no longer works');
+
+  await changeProtocolVersion(page);
+  await canvas.reopen(computer);
+  await saveState(app, 'version-mismatch', 'Update the desktop companion');
+
+  await computer.companion.close();
+  await app.getButton('Reconnect').click();
+  await saveState(app, 'connecting', 'Connecting…');
+  await saveState(app, 'unreachable', 'Computer unreachable');
+});

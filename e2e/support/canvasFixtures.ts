@@ -5,6 +5,10 @@ import { Fingers } from './Fingers';
 import { test as base } from './fixtures';
 import { Stylus } from './Stylus';
 
+/** Without a GPU, the time of each frame grows with the area of the view. */
+export const SMALL_VIEWPORT = { width: 640, height: 400 };
+export const VIEW_CENTER = { x: 320, y: 200 };
+
 interface CanvasFixtures {
   canvas: Canvas;
   stylus: Stylus;

@@ -38,6 +38,10 @@ it('scrolls 200 shortcuts within one row', () => {
   expect(layout).toMatchObject({ length: 828, thickness: 56, hasHiddenShortcuts: true });
 });
 
+it('shows three and a half shortcuts where exactly four would hide that they scroll', () => {
+  expect(layOutToolbar({ ...PHONE, maxLength: 829 }).shortcutLength).toBe(70);
+});
+
 it('prefers shortcuts to the utility buttons on the short edge of a tablet', () => {
   const layout = layOutToolbar({ ...TABLET, maxLength: 784, isVertical: true });
 

@@ -4,7 +4,6 @@ export const BUTTON_LENGTH = 48;
 export const TOOLBAR_PADDING = 4;
 /** A shortcut's label needs more width than an icon, whichever way the toolbar runs. */
 const SHORTCUT_WIDTH = 60;
-/** The half button shows that the list scrolls. */
 const MIN_VISIBLE_SHORTCUT_COUNT = 2.5;
 
 /** Fold, Undo and Redo. */
@@ -77,15 +76,24 @@ export function layOutToolbar(constraints: ToolbarConstraints): ToolbarLayout {
   const groups = isFolded ? [history] : [...keyGroups, session].filter(({ length }) => length > 0);
   const lanes = wrapGroups(groups, maxLaneLength);
   const laneLength = Math.max(...lanes.map((lane) => sumLengths(lane, 'length')));
+  const hiddenLength = laneLength - maxLaneLength;
+  const hasHiddenShortcuts = hiddenLength > 0;
   return {
     lanes,
     length: Math.min(laneLength, maxLaneLength) + 2 * TOOLBAR_PADDING,
     thickness: lanes.length * laneThickness + 2 * TOOLBAR_PADDING,
-    shortcutLength,
+    shortcutLength: hasHiddenShortcuts
+      ? stretchShortcut(shortcutLength, shortcutCount * shortcutLength - hiddenLength)
+      : shortcutLength,
     isVertical,
     hasUtilityButtons,
-    hasHiddenShortcuts: laneLength > maxLaneLength,
+    hasHiddenShortcuts,
   };
+}
+
+/** Lengthens the buttons until the list ends with half of one, which shows that it scrolls. */
+function stretchShortcut(minLength: number, listLength: number): number {
+  return listLength / (Math.round(listLength / minLength) - 0.5);
 }
 
 function createFixedGroup(name: ToolbarGroup['name'], buttonCount: number): ToolbarGroup {
