@@ -12,6 +12,7 @@ it.each([
   ['Adobe Photoshop 2026', 'windows', ['Control', 'Shift', 'Z']],
   ['ONENOTE', 'windows', ['Control', 'Y']],
   ['GNU Image Manipulation Program', 'linux', ['Control', 'Y']],
+  ['Xournalpp', 'linux', ['Control', 'Y']],
   ['Microsoft OneNote', 'mac', ['Meta', 'Y']],
   ['1Password', 'mac', ['Meta', 'Shift', 'Z']],
   [null, 'windows', ['Control', 'Y']],

@@ -10,7 +10,7 @@ const REDO_WITH_SHIFT_Z: KeyCode[] = ['Shift', 'Z'];
 
 const REDO_KEYS_BY_APPLICATION = [
   { namePattern: /krita|photoshop|illustrator|acrobat|blender/i, keys: REDO_WITH_SHIFT_Z },
-  { namePattern: /gimp|gnu image|clip\s*studio|libreoffice/i, keys: REDO_WITH_Y },
+  { namePattern: /gimp|gnu image|clip\s*studio|libreoffice|xournal/i, keys: REDO_WITH_Y },
   { namePattern: /onenote|powerpoint|\bword\b|\bexcel\b/i, keys: REDO_WITH_Y },
 ];
 

@@ -15,7 +15,7 @@ interface ChipProps {
 export function Chip({ icon, iconColor, text, isPressed = false }: ChipProps): ReactNode {
   return (
     <View
-      className={`min-h-8 flex-row items-center gap-1.5 rounded-full border border-outline px-3 ${isPressed ? 'bg-control' : 'bg-inset/95'}`}
+      className={`min-h-8 flex-row items-center gap-1.5 rounded-full border border-outline px-3 ${isPressed ? 'bg-control' : 'bg-inset'}`}
     >
       <Icon name={icon} size={16} color={iconColor} />
       <Text variant="label">{text}</Text>

@@ -49,7 +49,7 @@ export function ToolbarPanel({ bounds, drag, className, children }: ToolbarPanel
         <View
           role="toolbar"
           aria-label={t('toolbar.label')}
-          className={`flex-1 rounded-lg border border-outline bg-inset/95 ${className}`}
+          className={`flex-1 rounded-lg border border-outline bg-inset ${className}`}
           style={{
             padding: TOOLBAR_PADDING - BORDER_WIDTH,
             boxShadow: `0 4px 20px -4px ${colors.backdrop}`,
