@@ -69,6 +69,11 @@ module.exports = defineConfig([
     },
   },
   {
+    // Playwright requires a fixture to destructure its first parameter.
+    files: ['e2e/**'],
+    rules: { 'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }] },
+  },
+  {
     files: ['src/{api,domain,input}/**', 'protocol/**'],
     rules: {
       'no-restricted-imports': [

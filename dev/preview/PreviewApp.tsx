@@ -9,10 +9,10 @@ import {
   browserLifecycle,
   createFakeNetworkMonitor,
   fakeSecureStorage,
-  openPreviewDatabase,
 } from './browserServices';
 import { createFakeDiscovery } from './createFakeDiscovery';
 import { createPreviewGraphics } from './graphics';
+import { openPreviewDatabase } from './openPreviewDatabase';
 import { PreviewPointerView } from './PointerView';
 
 const scenario = new URLSearchParams(location.search).get('scenario');

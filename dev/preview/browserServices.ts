@@ -1,15 +1,8 @@
 import type { CryptoProvider } from '@nibwire/protocol';
 import { chacha20poly1305 } from '@noble/ciphers/chacha.js';
 import { randomBytes } from '@noble/ciphers/utils.js';
-import { openDatabaseAsync } from 'expo-sqlite';
 
-import type {
-  AppLifecycle,
-  NetworkMonitor,
-  NetworkState,
-  SecureStorage,
-  SqlConnection,
-} from '@/services/types';
+import type { AppLifecycle, NetworkMonitor, NetworkState, SecureStorage } from '@/services/types';
 
 export const browserCrypto: CryptoProvider = {
   getRandomBytes: randomBytes,
@@ -18,15 +11,6 @@ export const browserCrypto: CryptoProvider = {
   decrypt: ({ key, nonce, associatedData }, ciphertext) =>
     chacha20poly1305(key, nonce, associatedData).decrypt(ciphertext),
 };
-
-/** Runs the SQL that a test or the benchmark put in `sessionStorage.seedSql`, once. */
-export async function openPreviewDatabase(): Promise<SqlConnection> {
-  const database = await openDatabaseAsync('nibwire.db');
-  const seedSql = sessionStorage.getItem('seedSql');
-  sessionStorage.removeItem('seedSql');
-  if (seedSql) await database.execAsync(seedSql);
-  return database;
-}
 
 export const fakeSecureStorage: SecureStorage = {
   getItem: (key) => Promise.resolve(localStorage.getItem(key)),

@@ -12,6 +12,7 @@ export class App {
 
   /** Starts the app. It discovers the companions on the loopback `ports`. */
   async open({ ports = [], path = '/' }: { ports?: number[]; path?: string } = {}) {
+    await this.waitForWrites();
     // Storage belongs to an origin, and this is the smallest document on the preview's.
     await this.page.goto(`${this.origin}/metadata.json`);
     await this.page.evaluate(
@@ -23,6 +24,7 @@ export class App {
 
   /** Closes the app and starts it again, with its saved data. */
   async restart() {
+    await this.waitForWrites();
     await this.page.goto(this.origin);
   }
 
@@ -94,5 +96,9 @@ export class App {
       Object.defineProperty(document, 'hidden', { value, configurable: true });
       document.dispatchEvent(new Event('visibilitychange'));
     }, isInBackground);
+  }
+
+  private async waitForWrites() {
+    await expect(this.page.locator('body')).not.toHaveAttribute('data-writing');
   }
 }

@@ -1,5 +1,3 @@
-/* eslint-disable no-empty-pattern -- Playwright requires a fixture to destructure its first parameter. */
-
 import path from 'node:path';
 
 import { test as baseTest } from '@playwright/test';
