@@ -27,7 +27,11 @@ module.exports = {
       semibold: 'Inter_600SemiBold',
       bold: 'Inter_700Bold',
     },
-    // NativeWind's preset extends `mono`, so only another extension overrides it.
-    extend: { fontFamily: { mono: 'JetBrainsMono_600SemiBold' } },
+    // NativeWind's preset extends these, so only another extension overrides them.
+    extend: {
+      fontFamily: { mono: 'JetBrainsMono_600SemiBold' },
+      // `border-hairline` is a colour. On Android the preset would also make it a width.
+      borderWidth: { hairline: undefined },
+    },
   },
 };

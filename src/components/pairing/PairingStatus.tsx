@@ -55,7 +55,7 @@ export function PairingStatus({ target: { name, os }, progress }: PairingStatusP
             <Text role="heading" variant="heading" className="text-center">
               {t('title', { name: progress.computerName })}
             </Text>
-            <Text aria-live="polite" color="secondary" className="text-center">
+            <Text accessibilityLiveRegion="polite" color="secondary" className="text-center">
               {t(progress.step === 'comparing' ? 'compare' : 'allow')}
             </Text>
           </View>

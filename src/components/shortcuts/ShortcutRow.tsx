@@ -33,8 +33,9 @@ export function ShortcutRow({
   const restingClasses = `bg-surface ${isFirst ? 'rounded-t-lg' : ''} ${isLast ? 'rounded-b-lg border-b' : ''}`;
 
   return (
+    // With `overflow-hidden`, Android would clip the whole row once it loses `border-b`.
     <View
-      className={`flex-row overflow-hidden border-x border-t border-hairline ${isDragged ? 'rounded-md bg-control' : restingClasses}`}
+      className={`flex-row border-x border-t border-hairline ${isDragged ? 'rounded-md bg-control' : restingClasses}`}
     >
       <Pressable
         role="button"

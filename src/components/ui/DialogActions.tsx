@@ -4,16 +4,29 @@ import { View } from 'react-native';
 
 import { Button, type ButtonProps } from './Button';
 
+interface DialogActionsProps extends ButtonProps {
+  /** Set when the buttons share a row with a field. On Android, growing ones would fill the row. */
+  isInline?: boolean;
+  onCancel: () => void;
+}
+
 /** Cancel, and the dialog's main button. */
 export function DialogActions({
+  isInline = false,
   onCancel,
   ...buttonProps
-}: ButtonProps & { onCancel: () => void }): ReactNode {
+}: DialogActionsProps): ReactNode {
   const { t } = useTranslation();
+  const buttonClassName = isInline ? '' : 'grow';
   return (
     <View className="flex-row flex-wrap gap-2">
-      <Button variant="secondary" label={t('cancel')} onPress={onCancel} className="grow" />
-      <Button {...buttonProps} className="grow" />
+      <Button
+        variant="secondary"
+        label={t('cancel')}
+        onPress={onCancel}
+        className={buttonClassName}
+      />
+      <Button {...buttonProps} className={buttonClassName} />
     </View>
   );
 }

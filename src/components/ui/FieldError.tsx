@@ -4,7 +4,13 @@ import { Text } from './Text';
 
 export function FieldError({ message }: { message: string }): ReactNode {
   return (
-    <Text role="alert" aria-live="polite" variant="caption" color="danger" className="px-1">
+    <Text
+      role="alert"
+      accessibilityLiveRegion="polite"
+      variant="caption"
+      color="danger"
+      className="px-1"
+    >
       {message}
     </Text>
   );

@@ -24,6 +24,7 @@ export function PromptDialog({
   const { isShort } = useWindowClass();
   const actions = (
     <DialogActions
+      isInline={isShort}
       label={submitLabel}
       isBusy={isBusy}
       onPress={onSubmit}

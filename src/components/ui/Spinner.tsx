@@ -12,5 +12,5 @@ interface SpinnerProps {
 export function Spinner({ size = 40, color = 'accent' }: SpinnerProps): ReactNode {
   const { t } = useTranslation();
   const colors = useThemeColors();
-  return <ActivityIndicator aria-label={t('loading')} size={size} color={colors[color]} />;
+  return <ActivityIndicator accessibilityLabel={t('loading')} size={size} color={colors[color]} />;
 }

@@ -1,10 +1,13 @@
-import { useState, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 
 import { useThemeColors } from '@/hooks/useThemeColors';
 
 import { FieldError } from './FieldError';
 import { Text } from './Text';
+
+/** Android opens no keyboard for a field that is focused before its dialog's window has focus. */
+const AUTO_FOCUS_DELAY_MS = 200;
 
 export interface TextFieldProps extends Omit<TextInputProps, 'className' | 'onFocus' | 'onBlur'> {
   label: string;
@@ -20,11 +23,19 @@ export function TextField({
   error,
   counter,
   trailing,
+  autoFocus = false,
   ...inputProps
 }: TextFieldProps): ReactNode {
   const colors = useThemeColors();
+  const inputRef = useRef<TextInput>(null);
   const [isFocused, setIsFocused] = useState(false);
   const validBorderClass = isFocused ? 'border-accent' : 'border-outline';
+
+  useEffect(() => {
+    if (!autoFocus) return;
+    const timer = setTimeout(() => inputRef.current?.focus(), AUTO_FOCUS_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [autoFocus]);
 
   return (
     <View className="gap-1.5">
@@ -36,6 +47,7 @@ export function TextField({
           className={`flex-1 flex-row items-center rounded-md border bg-inset ${error ? 'border-danger' : validBorderClass}`}
         >
           <TextInput
+            ref={inputRef}
             aria-label={label}
             disableFullscreenUI
             placeholderTextColor={colors.muted}
