@@ -84,6 +84,16 @@ describe('picture', () => {
     expect(readPixels(edge, { scale: 2 })).toEqual([0x00, 0x20, 0x60, 0x80]);
   });
 
+  it('shows no line between a JPEG and its refined part when it is enlarged', async () => {
+    const { compositor, readPixels } = await createCompositor();
+    await sendFrame(compositor, 'white', { encoding: 'jpeg' });
+
+    await sendFrame(compositor, 'white', { bounds: { ...PICTURE_BOUNDS, width: 10 } });
+
+    const edge = { x: 19, y: 20, width: 2, height: 1 };
+    expect(readPixels(edge, { scale: 2 })).toEqual([0xffffff, 0xffffff]);
+  });
+
   it('leaves a presented picture unchanged by later messages', async () => {
     const { compositor, frames, readPixels } = await createCompositor();
     await sendFrame(compositor, 'white');

@@ -1,4 +1,4 @@
-import type { Rectangle, Size } from '@nibwire/protocol';
+import { intersectRectangles, type Rectangle, type Size } from '@nibwire/protocol';
 import type { SkPicture, SkPictureRecorder } from '@shopify/react-native-skia';
 
 import { drawPatch } from './drawPatch';
@@ -33,6 +33,7 @@ export class Framebuffer {
   addLosslessPatch(patch: Patch): void {
     this.coverOverlays(patch.bounds);
     this.copyToTiles(patch, [patch.bounds]);
+    this.copyAdjacentOverlayPixels(patch.bounds);
   }
 
   addLossyPatch(patch: Patch): void {
@@ -65,6 +66,17 @@ export class Framebuffer {
       if (overlay.visibleParts.length === 0) overlay.image.dispose();
     }
     this.overlays = this.overlays.filter(({ visibleParts }) => visibleParts.length > 0);
+  }
+
+  /** Linear filtering reads the tiles' pixels just outside `bounds`, even under an overlay. */
+  private copyAdjacentOverlayPixels(bounds: Rectangle): void {
+    const paddedBounds = this.tileGrid.padWithinPicture(bounds);
+    for (const overlay of this.overlays) {
+      for (const part of overlay.visibleParts) {
+        const edge = intersectRectangles(part, paddedBounds);
+        if (edge) this.tileGrid.drawPatch(overlay, edge);
+      }
+    }
   }
 
   private flattenOldestOverlays(): void {

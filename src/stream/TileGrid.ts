@@ -42,6 +42,14 @@ export class TileGrid {
     for (const tile of this.changedTiles) canvas.drawPicture(tile.getPicture(this.recorder));
   }
 
+  padWithinPicture(bounds: Rectangle): Rectangle {
+    const x = Math.max(bounds.x - PADDING_PX, 0);
+    const y = Math.max(bounds.y - PADDING_PX, 0);
+    const right = Math.min(bounds.x + bounds.width + PADDING_PX, this.size.width);
+    const bottom = Math.min(bounds.y + bounds.height + PADDING_PX, this.size.height);
+    return { x, y, width: right - x, height: bottom - y };
+  }
+
   dispose(): void {
     for (const tile of this.tiles.values()) tile.dispose();
     this.basePicture?.dispose();
@@ -67,13 +75,5 @@ export class TileGrid {
       this.tiles.set(tileIndex, tile);
     }
     return tile;
-  }
-
-  private padWithinPicture(bounds: Rectangle): Rectangle {
-    const x = Math.max(bounds.x - PADDING_PX, 0);
-    const y = Math.max(bounds.y - PADDING_PX, 0);
-    const right = Math.min(bounds.x + bounds.width + PADDING_PX, this.size.width);
-    const bottom = Math.min(bounds.y + bounds.height + PADDING_PX, this.size.height);
-    return { x, y, width: right - x, height: bottom - y };
   }
 }
