@@ -5,7 +5,7 @@ import { deduplicateAddresses } from '@/domain/address';
 import type { Computer } from '@/domain/computer';
 import type { ComputerRepository } from '@/services/database/ComputerRepository';
 
-import { commitChange } from './commitChange';
+import { OptimisticWriter } from './OptimisticWriter';
 
 const MAX_SAVED_ADDRESS_COUNT = 8;
 
@@ -34,12 +34,14 @@ export async function createComputerStore(
   const savedComputers = await repository.listComputers();
 
   return createStore((_set, get, store) => {
+    const writer = new OptimisticWriter(store, onSaveError);
+
     function listOtherComputers({ id }: Computer): Computer[] {
       return get().computers.filter((computer) => computer.id !== id);
     }
 
     function commitComputers(computers: Computer[], save: () => Promise<void>): Promise<boolean> {
-      return commitChange(store, { change: { computers }, save, onSaveError });
+      return writer.commitChange({ computers }, save);
     }
 
     return {

@@ -1,5 +1,5 @@
 import { deleteShortcut, insertShortcut } from '@/domain/shortcutProfile';
-import { NewerDatabaseError } from '@/services/database/Database';
+import { Database, NewerDatabaseError } from '@/services/database/Database';
 
 import { FakeDevice } from '../../dev/testing/FakeDevice';
 import { createStores } from './createStores';
@@ -83,6 +83,15 @@ describe('shortcuts', () => {
     expect((await startApp()).profiles.mac.shortcuts[2]).toEqual(shortcut);
   });
 
+  it('keeps a label in another script', async () => {
+    const shortcut = { id: '7', label: 'Слой 🎨', keys: ['N'], mode: 'tap' };
+    const { updateProfile } = await startApp();
+
+    await updateProfile('mac', (profile) => insertShortcut(profile, shortcut, 0));
+
+    expect((await startApp()).profiles.mac.shortcuts[0].label).toBe('Слой 🎨');
+  });
+
   it('leaves the other operating systems unchanged', async () => {
     const { updateProfile } = await startApp();
 
@@ -112,6 +121,30 @@ describe('a write that fails', () => {
     const { computerStore } = await failRename();
 
     expect(computerStore.getState().computers).toMatchObject([{ name: 'Studio PC' }]);
+  });
+
+  it('is reverted together with an overlapping write that also fails', async () => {
+    const { computer, updateComputer, stores } = await startPairedApp();
+    device.failStorageAfter(0);
+
+    await Promise.all([
+      updateComputer(computer.id, { name: 'Upstairs' }),
+      updateComputer(computer.id, { name: 'Downstairs' }),
+    ]);
+
+    expect(stores.computerStore.getState().computers).toMatchObject([{ name: 'Studio PC' }]);
+  });
+
+  it('does not revert a later write that succeeds', async () => {
+    const { computer, updateComputer, stores } = await startPairedApp();
+    jest.spyOn(Database.prototype, 'runStatements').mockRejectedValueOnce(new Error('disk full'));
+
+    await Promise.all([
+      updateComputer(computer.id, { name: 'Upstairs' }),
+      updateComputer(computer.id, { name: 'Downstairs' }),
+    ]);
+
+    expect(stores.computerStore.getState().computers).toMatchObject([{ name: 'Downstairs' }]);
   });
 
   it('shows a toast', async () => {

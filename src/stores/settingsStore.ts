@@ -3,7 +3,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import { settingsSchema, type Settings } from '@/domain/settings';
 import type { SettingsRepository } from '@/services/database/SettingsRepository';
 
-import { commitChange } from './commitChange';
+import { OptimisticWriter } from './OptimisticWriter';
 
 export interface SettingsState {
   settings: Settings;
@@ -15,18 +15,18 @@ export async function createSettingsStore(
   onSaveError: (error: unknown) => void,
 ): Promise<StoreApi<SettingsState>> {
   const savedSettings = await repository.loadSettings();
-  return createStore((_set, get, store) => ({
-    settings: savedSettings,
+  return createStore((_set, get, store) => {
+    const writer = new OptimisticWriter(store, onSaveError);
 
-    updateSettings(change) {
-      const current = get().settings;
-      const isPalmRejectionSet = current.isPalmRejectionSet || 'palmRejection' in change;
-      const settings = settingsSchema.parse({ ...current, ...change, isPalmRejectionSet });
-      void commitChange(store, {
-        change: { settings },
-        save: () => repository.saveSettings(settings),
-        onSaveError,
-      });
-    },
-  }));
+    return {
+      settings: savedSettings,
+
+      updateSettings(change) {
+        const current = get().settings;
+        const isPalmRejectionSet = current.isPalmRejectionSet || 'palmRejection' in change;
+        const settings = settingsSchema.parse({ ...current, ...change, isPalmRejectionSet });
+        void writer.commitChange({ settings }, () => repository.saveSettings(settings));
+      },
+    };
+  });
 }

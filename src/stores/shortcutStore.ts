@@ -4,8 +4,8 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { ShortcutProfile } from '@/domain/shortcut';
 import type { ShortcutRepository } from '@/services/database/ShortcutRepository';
 
-import { commitChange } from './commitChange';
 import { createDefaultProfile } from './defaultShortcuts';
+import { OptimisticWriter } from './OptimisticWriter';
 
 export interface ShortcutState {
   profiles: Record<HostOs, ShortcutProfile>;
@@ -30,17 +30,19 @@ export async function createShortcutStore(
     linux: await loadProfile('linux'),
   };
 
-  return createStore((_set, get, store) => ({
-    profiles: savedProfiles,
+  return createStore((_set, get, store) => {
+    const writer = new OptimisticWriter(store, onSaveError);
 
-    updateProfile(os, update) {
-      const { profiles } = get();
-      const profile = update(profiles[os]);
-      return commitChange(store, {
-        change: { profiles: { ...profiles, [os]: profile } },
-        save: () => repository.saveProfile(os, profile),
-        onSaveError,
-      });
-    },
-  }));
+    return {
+      profiles: savedProfiles,
+
+      updateProfile(os, update) {
+        const { profiles } = get();
+        const profile = update(profiles[os]);
+        return writer.commitChange({ profiles: { ...profiles, [os]: profile } }, () =>
+          repository.saveProfile(os, profile),
+        );
+      },
+    };
+  });
 }
