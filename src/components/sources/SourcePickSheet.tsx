@@ -1,6 +1,6 @@
 import type { SourceRef } from '@nibwire/protocol';
 import { Redirect, router } from 'expo-router';
-import { useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 
@@ -22,6 +22,12 @@ export function SourcePickSheet(): ReactNode {
   const selectSource = useSessionStore((session) => session.selectSource);
   const { options, reloadOptions } = useSourceOptions();
   const [isClosed, setIsClosed] = useState(false);
+
+  // Canvas explains why the session ended, which can happen before the sheet has opened.
+  useEffect(() => {
+    if (hasSessionEnded) router.dismissTo('/canvas');
+  }, [hasSessionEnded]);
+
   if (!computer) return <Redirect href="/" />;
 
   function chooseSource(source: SourceRef): void {
@@ -31,7 +37,7 @@ export function SourcePickSheet(): ReactNode {
 
   return (
     <Sheet
-      isVisible={!isClosed && !hasSessionEnded}
+      isVisible={!isClosed}
       title={t('title')}
       subtitle={computer.name}
       maxWidth={MAX_SHEET_WIDTH}

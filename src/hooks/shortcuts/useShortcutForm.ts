@@ -7,7 +7,7 @@ import { validateShortcut, type ShortcutErrors } from '@/domain/shortcutDraft';
 import { deleteShortcut, insertShortcut, restoreShortcut } from '@/domain/shortcutProfile';
 import { normalizeText } from '@/domain/text';
 
-import { useServices, useShortcutStore, useToastStore } from '../useStores';
+import { useServices, useShortcutStore, useStores } from '../useStores';
 
 /** A shortcut and its index in the toolbar. */
 type Draft = Shortcut & { index: number };
@@ -31,7 +31,7 @@ export function useShortcutForm(os: HostOs, shortcutId: string | undefined): Sho
   const { t } = useTranslation('shortcuts');
   const { createId } = useServices();
   const { profiles, updateProfile } = useShortcutStore((state) => state);
-  const showToast = useToastStore((state) => state.showToast);
+  const { showToast, dismissToast } = useStores().toastStore.getState();
 
   const [originalProfile] = useState(profiles[os]);
   const { shortcuts } = originalProfile;
@@ -49,6 +49,8 @@ export function useShortcutForm(os: HostOs, shortcutId: string | undefined): Sho
   async function saveDraft(): Promise<void> {
     setWasSubmitted(true);
     if (errors.label || errors.keys) return;
+    // Undo of an earlier deletion could otherwise restore a shortcut with the same label.
+    dismissToast();
     const { index, ...shortcut } = { ...draft, label: normalizeText(draft.label) };
     setIsFinished(await updateProfile(os, (profile) => insertShortcut(profile, shortcut, index)));
   }
