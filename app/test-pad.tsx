@@ -1,8 +1,1 @@
-import { router } from 'expo-router';
-import type { ReactNode } from 'react';
-
-import { TestPadScreen } from '@/components/settings/testPad/TestPadScreen';
-
-export default function TestPadRoute(): ReactNode {
-  return <TestPadScreen onBack={() => router.back()} />;
-}
+export { TestPadScreen as default } from '@/components/settings/testPad/TestPadScreen';

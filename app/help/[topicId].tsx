@@ -1,4 +1,4 @@
-import { Redirect, router, useLocalSearchParams } from 'expo-router';
+import { Redirect, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { HelpScreen } from '@/components/settings/HelpScreen';
@@ -9,5 +9,5 @@ export default function HelpRoute(): ReactNode {
   const topic = HELP_TOPICS.find(({ id }) => id === topicId);
   if (!topic) return <Redirect href="/+not-found" />;
 
-  return <HelpScreen topicId={topic.id} onBack={() => router.back()} />;
+  return <HelpScreen topicId={topic.id} />;
 }

@@ -4,5 +4,5 @@ import type { ReactNode } from 'react';
 import { SettingsScreen } from '@/components/settings/SettingsScreen';
 
 export default function SessionSettingsRoute(): ReactNode {
-  return <SettingsScreen onBack={() => router.back()} />;
+  return <SettingsScreen onBack={router.back} />;
 }

@@ -1,6 +1,6 @@
 import type { FakeComputer } from '../../dev/fakeComputer/startFakeComputer';
 import { expect, test } from '../support/fixtures';
-import { changeProtocolVersion } from '../support/changeProtocolVersion';
+import { changeProtocolVersion } from '../support/sessionFaults';
 
 test.describe('with the code on screen', () => {
   let companion: FakeComputer['companion'];

@@ -1,9 +1,9 @@
 import { getLoopbackAddress } from '../../dev/testing/getLoopbackAddress';
 import { nodeCrypto } from '../../dev/testing/nodeCrypto';
 import { startPairing } from '../../src/api/startPairing';
-import { changeProtocolVersion } from '../support/changeProtocolVersion';
 import { expect, test } from '../support/fixtures';
 import { saveScreenshot } from '../support/saveScreenshot';
+import { changeProtocolVersion } from '../support/sessionFaults';
 
 test('Pairing and its failures', async ({ app, page, startComputer }) => {
   const computer = await startComputer({ shouldAllowPairing: false });

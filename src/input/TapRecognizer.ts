@@ -1,3 +1,5 @@
+import type { HistoryCommand } from '@/domain/historyKeys';
+
 import { isOnlyFinger, type PointerUpdate } from './pointerUpdate';
 import type { InputContext, RawPointerSample } from './types';
 import { exceedsTouchSlop } from './viewGeometry';
@@ -5,7 +7,7 @@ import { exceedsTouchSlop } from './viewGeometry';
 const MAX_CONTACT_DURATION_MS = 300;
 // Some digitizers report a resting hand as lifted just before they report the stylus.
 const CONFIRMATION_DELAY_MS = 100;
-const COMMANDS_BY_FINGER_COUNT: Partial<Record<number, 'undo' | 'redo'>> = { 2: 'undo', 3: 'redo' };
+const COMMANDS_BY_FINGER_COUNT: Partial<Record<number, HistoryCommand>> = { 2: 'undo', 3: 'redo' };
 
 /** Recognizes short, stationary taps of two or three fingers with nothing else on the view. */
 export class TapRecognizer {

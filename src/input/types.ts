@@ -1,6 +1,7 @@
 import type { GestureMessage, KeyCode, PenSample, Point, Rectangle } from '@nibwire/protocol';
 import type { Emitter } from 'nanoevents';
 
+import type { HistoryCommand } from '@/domain/historyKeys';
 import type { Settings } from '@/domain/settings';
 
 /** The axes of one pointer at one time. `x` and `y` are dp from the view's top-left corner. */
@@ -93,7 +94,7 @@ export interface PointerInputEvents {
   gesture: (gesture: SourceGesture) => void;
   viewGesture: (gesture: ViewGesture) => void;
   /** A two-finger tap is `undo`, a three-finger tap is `redo`. */
-  tap: (command: 'undo' | 'redo') => void;
+  tap: (command: HistoryCommand) => void;
   /** Precedes the samples of each stroke. */
   strokeStart: (capabilities: PointerCapabilities) => void;
   /** Once per `PointerInput`. */

@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -8,16 +9,11 @@ import { HelpArticle } from './HelpArticle';
 import type { HelpTopicId } from './helpTopics';
 import { ScrollColumn } from './ScrollColumn';
 
-interface HelpScreenProps {
-  topicId: HelpTopicId;
-  onBack: () => void;
-}
-
-export function HelpScreen({ topicId, onBack }: HelpScreenProps): ReactNode {
+export function HelpScreen({ topicId }: { topicId: HelpTopicId }): ReactNode {
   const { t } = useTranslation('settings');
 
   return (
-    <Screen title={t(`help.${topicId}.title`)} onBack={onBack}>
+    <Screen title={t(`help.${topicId}.title`)} onBack={router.back}>
       <ScrollColumn>
         <View className="w-full max-w-[640px] self-center">
           <HelpArticle topicId={topicId} />

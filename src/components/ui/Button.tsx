@@ -17,7 +17,6 @@ export interface ButtonProps {
   onPress: () => void;
   variant?: keyof typeof VARIANTS;
   icon?: IconName;
-  isDisabled?: boolean;
   /** Shows a spinner and ignores presses. */
   isBusy?: boolean;
   /** Layout classes, such as `flex-1`. */
@@ -29,7 +28,6 @@ export function Button({
   onPress,
   variant = 'primary',
   icon,
-  isDisabled = false,
   isBusy = false,
   className,
 }: ButtonProps): ReactNode {
@@ -38,10 +36,10 @@ export function Button({
     <SpringPressable
       aria-label={label}
       aria-busy={isBusy}
-      disabled={isDisabled || isBusy}
+      disabled={isBusy}
       onPress={onPress}
       targetClassName={className}
-      className={`min-h-12 flex-row items-center justify-center gap-2 rounded-md px-4 py-3.5 ${background} ${isDisabled ? 'opacity-40' : ''}`}
+      className={`min-h-12 flex-row items-center justify-center gap-2 rounded-md px-4 py-3.5 ${background}`}
     >
       {isBusy ? (
         <Spinner size={18} color={color} />

@@ -24,7 +24,6 @@ const COLOR_CLASSES = {
   accent: 'text-accent',
   /** For text on the accent colour. */
   background: 'text-background',
-  success: 'text-success',
   warning: 'text-warning',
   danger: 'text-danger',
 };

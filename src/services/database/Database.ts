@@ -8,7 +8,7 @@ const userVersionRowSchema = z.object({ user_version: z.int() });
 /** The database was written by a later release. It is left untouched. */
 export class NewerDatabaseError extends Error {}
 
-export type Statement = [sql: string, parameters: SqlValue[]];
+type Statement = [sql: string, parameters: SqlValue[]];
 
 /** Runs one operation at a time, so that no statement joins another caller's transaction. */
 export class Database {

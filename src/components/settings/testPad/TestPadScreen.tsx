@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -5,11 +6,11 @@ import { Screen } from '@/components/ui/Screen';
 
 import { TestPad } from './TestPad';
 
-export function TestPadScreen({ onBack }: { onBack: () => void }): ReactNode {
+export function TestPadScreen(): ReactNode {
   const { t } = useTranslation('settings');
 
   return (
-    <Screen title={t('testPad.title')} onBack={onBack}>
+    <Screen title={t('testPad.title')} onBack={router.back}>
       <TestPad />
     </Screen>
   );
