@@ -1,6 +1,6 @@
 import { expect, test, type Page } from '@playwright/test';
 
-const MIN_TARGET_SIZE = 48;
+const MIN_TARGET_SIZE_DP = 48;
 const CONTROL_SELECTOR =
   'button, input, [role=button], [role=checkbox], [role=radio], [role=switch], [role=slider], [role=tab]';
 
@@ -16,7 +16,7 @@ function findInaccessibleControls(page: Page): Promise<string[]> {
         }))
         .filter(({ label, size }) => !label || size < minSize)
         .map(({ label, size }) => `"${label}": ${size} dp`),
-    MIN_TARGET_SIZE,
+    MIN_TARGET_SIZE_DP,
   );
 }
 

@@ -1,8 +1,8 @@
 import { useWindowDimensions } from 'react-native';
 
-const TABLET_MIN_SIDE = 600;
-const TWO_COLUMN_MIN_WIDTH = 700;
-const SHORT_MAX_HEIGHT = 480;
+const TABLET_MIN_SIDE_DP = 600;
+const TWO_COLUMN_MIN_WIDTH_DP = 700;
+const SHORT_MAX_HEIGHT_DP = 480;
 
 interface WindowClass {
   isTablet: boolean;
@@ -15,8 +15,8 @@ interface WindowClass {
 export function useWindowClass(): WindowClass {
   const { width, height } = useWindowDimensions();
   return {
-    isTablet: Math.min(width, height) >= TABLET_MIN_SIDE,
-    isWide: width >= TWO_COLUMN_MIN_WIDTH,
-    isShort: height < SHORT_MAX_HEIGHT,
+    isTablet: Math.min(width, height) >= TABLET_MIN_SIDE_DP,
+    isWide: width >= TWO_COLUMN_MIN_WIDTH_DP,
+    isShort: height < SHORT_MAX_HEIGHT_DP,
   };
 }

@@ -29,7 +29,7 @@ export function ConnectScreen(): ReactNode {
   const { isWide } = useWindowClass();
   const { savedEntries, nearbyEntries, isOffline, openComputer } = useConnectScreen();
   const [isAddingAddress, setIsAddingAddress] = useState(false);
-  const [managedComputer, setManagedComputer] = useState<Computer | null>(null);
+  const [menuComputer, setMenuComputer] = useState<Computer | null>(null);
 
   const hasSavedComputers = savedEntries.length > 0;
   const isEmpty = !hasSavedComputers && nearbyEntries.length === 0;
@@ -57,7 +57,7 @@ export function ConnectScreen(): ReactNode {
               <SavedComputerList
                 entries={savedEntries}
                 onOpen={openComputer}
-                onManage={setManagedComputer}
+                onOpenMenu={setMenuComputer}
               />
             ) : (
               <Welcome />
@@ -84,8 +84,8 @@ export function ConnectScreen(): ReactNode {
         onFound={openComputer}
         onClose={() => setIsAddingAddress(false)}
       />
-      {managedComputer && (
-        <ComputerActions computer={managedComputer} onFinished={() => setManagedComputer(null)} />
+      {menuComputer && (
+        <ComputerActions computer={menuComputer} onFinished={() => setMenuComputer(null)} />
       )}
     </Screen>
   );

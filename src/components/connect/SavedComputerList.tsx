@@ -20,13 +20,13 @@ const DOT_CLASSES = { checking: 'bg-warning', online: 'bg-success', offline: 'bg
 interface SavedComputerListProps {
   entries: SavedEntry[];
   onOpen: (computer: Computer) => void;
-  onManage: (computer: Computer) => void;
+  onOpenMenu: (computer: Computer) => void;
 }
 
 export function SavedComputerList({
   entries,
   onOpen,
-  onManage,
+  onOpenMenu,
 }: SavedComputerListProps): ReactNode {
   const { t } = useTranslation('connect');
   const nowMs = useCurrentTime(MINUTE_MS);
@@ -54,9 +54,9 @@ export function SavedComputerList({
               }
               trailing={<Icon name="chevron-forward" size={18} color="muted" />}
               onPress={() => onOpen(computer)}
-              onLongPress={() => onManage(computer)}
+              onLongPress={() => onOpenMenu(computer)}
               accessibilityActions={[{ name: 'longpress' }]}
-              onAccessibilityAction={() => onManage(computer)}
+              onAccessibilityAction={() => onOpenMenu(computer)}
             />
           </CardEntrance>
         ))}

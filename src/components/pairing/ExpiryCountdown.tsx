@@ -9,8 +9,8 @@ import { useCurrentTime } from '@/hooks/useCurrentTime';
 export function ExpiryCountdown({ expiresAtMs }: { expiresAtMs: number }): ReactNode {
   const { t } = useTranslation('pairing');
   const nowMs = useCurrentTime(250);
-  const secondCount = Math.max(Math.ceil((expiresAtMs - nowMs) / 1_000), 0);
-  const time = `${Math.floor(secondCount / 60)}:${String(secondCount % 60).padStart(2, '0')}`;
+  const remainingSeconds = Math.max(Math.ceil((expiresAtMs - nowMs) / 1_000), 0);
+  const time = `${Math.floor(remainingSeconds / 60)}:${String(remainingSeconds % 60).padStart(2, '0')}`;
   return (
     <View role="timer" className="flex-row items-center gap-1.5">
       <Icon name="time-outline" size={16} color="muted" />

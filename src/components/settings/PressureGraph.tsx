@@ -9,14 +9,14 @@ import { useThemeColors } from '@/hooks/useThemeColors';
 const SEGMENT_COUNT = 100;
 const GRID_FRACTIONS = [0.25, 0.5, 0.75];
 // Keeps both ends of the curve clear of the rounded corners.
-const VERTICAL_INSET = 6;
+const VERTICAL_INSET_DP = 6;
 
 /** Plots the sent pressure over the raw pressure. */
 export function PressureGraph({ width, height, ...settings }: Size & PressureSettings): ReactNode {
   const colors = useThemeColors();
 
   function formatPoint(rawPressure: number, pressure: number): string {
-    const y = height - VERTICAL_INSET - pressure * (height - 2 * VERTICAL_INSET);
+    const y = height - VERTICAL_INSET_DP - pressure * (height - 2 * VERTICAL_INSET_DP);
     return `${rawPressure * width} ${y}`;
   }
 

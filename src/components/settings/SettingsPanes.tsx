@@ -12,13 +12,13 @@ import { ScrollColumn } from './ScrollColumn';
 import { SectionColumns } from './SectionColumns';
 import { SETTINGS_SECTIONS, type SettingsSection } from './sections';
 
-const THREE_COLUMN_MIN_WIDTH = 1000;
+const THREE_COLUMN_MIN_WIDTH_DP = 1000;
 
 /** The wide layout: a list of sections, and the selected one beside it. */
 export function SettingsPanes(): ReactNode {
   const { isTablet } = useWindowClass();
   const { width } = useWindowDimensions();
-  const hasThreeColumns = isTablet && width >= THREE_COLUMN_MIN_WIDTH;
+  const hasThreeColumns = isTablet && width >= THREE_COLUMN_MIN_WIDTH_DP;
   const [selectedSection, setSelectedSection] = useState<SettingsSection>(SETTINGS_SECTIONS[0]);
 
   return (

@@ -14,7 +14,7 @@ import { useShortcutStore } from '@/hooks/useStores';
 import { ShortcutRow } from './ShortcutRow';
 
 // Above Android's 8 dp touch slop, so that the list starts to scroll before the drag gesture activates.
-const DRAG_ACTIVATION_DISTANCE = 12;
+const DRAG_ACTIVATION_DISTANCE_DP = 12;
 
 interface ShortcutListProps {
   os: HostOs;
@@ -35,7 +35,7 @@ export function ShortcutList({ os, header, onOpenForm }: ShortcutListProps): Rea
       keyExtractor={({ id }) => id}
       containerStyle={{ flex: 1 }}
       showsVerticalScrollIndicator={false}
-      activationDistance={DRAG_ACTIVATION_DISTANCE}
+      activationDistance={DRAG_ACTIVATION_DISTANCE_DP}
       onPlaceholderIndexChange={playHapticFeedback}
       onDragEnd={({ data }) =>
         void updateProfile(os, (profile) => ({ ...profile, shortcuts: data }))

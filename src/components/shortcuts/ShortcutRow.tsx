@@ -30,12 +30,12 @@ export function ShortcutRow({
   onPress,
 }: ShortcutRowProps): ReactNode {
   const { t } = useTranslation('shortcuts');
-  const restingClasses = `bg-surface ${isFirst ? 'rounded-t-lg' : ''} ${isLast ? 'rounded-b-lg border-b' : ''}`;
+  const idleClasses = `bg-surface ${isFirst ? 'rounded-t-lg' : ''} ${isLast ? 'rounded-b-lg border-b' : ''}`;
 
   return (
     // With `overflow-hidden`, Android would clip the whole row once it loses `border-b`.
     <View
-      className={`flex-row border-x border-t border-hairline ${isDragged ? 'rounded-md bg-control' : restingClasses}`}
+      className={`flex-row border-x border-t border-hairline ${isDragged ? 'rounded-md bg-control' : idleClasses}`}
     >
       <Pressable
         role="button"

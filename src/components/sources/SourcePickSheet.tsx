@@ -13,7 +13,7 @@ import { useSessionStore } from '@/hooks/useStores';
 
 import { SourceOptionList } from './SourceOptionList';
 
-const MAX_SHEET_WIDTH = 800;
+const MAX_SHEET_WIDTH_DP = 800;
 
 export function SourcePickSheet(): ReactNode {
   const { t } = useTranslation(['sources', 'common']);
@@ -40,7 +40,7 @@ export function SourcePickSheet(): ReactNode {
       isVisible={!isClosed}
       title={t('title')}
       subtitle={computer.name}
-      maxWidth={MAX_SHEET_WIDTH}
+      maxWidth={MAX_SHEET_WIDTH_DP}
       onClose={() => setIsClosed(true)}
       onHidden={router.back}
     >

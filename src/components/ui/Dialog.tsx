@@ -9,7 +9,7 @@ import { useWindowClass } from '@/hooks/useWindowClass';
 import { Overlay } from './Overlay';
 import { Text } from './Text';
 
-const COMPACT_WIDTH = 640;
+const COMPACT_WIDTH_DP = 640;
 
 export interface DialogProps {
   isVisible: boolean;
@@ -52,7 +52,7 @@ export function Dialog({
       >
         <Animated.View
           style={[
-            { width: isCompact ? COMPACT_WIDTH : width, maxWidth: '100%', flexShrink: 1 },
+            { width: isCompact ? COMPACT_WIDTH_DP : width, maxWidth: '100%', flexShrink: 1 },
             fadeStyle,
           ]}
         >

@@ -12,8 +12,8 @@ import { IconButton } from './IconButton';
 import { Overlay } from './Overlay';
 import { Text } from './Text';
 
-const DISMISS_DISTANCE = 80;
-const TOP_MARGIN = 24;
+const DISMISS_DISTANCE_DP = 80;
+const TOP_MARGIN_DP = 24;
 
 interface SheetProps {
   isVisible: boolean;
@@ -50,7 +50,7 @@ export function Sheet({
     .onUpdate(({ translationY }) => progress.set(1 - Math.max(translationY, 0) / height))
     .onEnd(({ translationY }) => {
       progress.set(withTiming(1));
-      if (translationY > DISMISS_DISTANCE) scheduleOnRN(onClose);
+      if (translationY > DISMISS_DISTANCE_DP) scheduleOnRN(onClose);
     });
 
   return (
@@ -59,7 +59,7 @@ export function Sheet({
         pointerEvents="box-none"
         className="flex-1 items-center justify-end"
         style={{
-          paddingTop: insets.top + TOP_MARGIN,
+          paddingTop: insets.top + TOP_MARGIN_DP,
           paddingLeft: insets.left,
           paddingRight: insets.right,
         }}

@@ -6,7 +6,7 @@ import { useHapticFeedback } from '@/hooks/useHapticFeedback';
 
 import { ListRow } from './ListRow';
 
-const THUMB_TRAVEL = 20;
+const THUMB_TRAVEL_DP = 20;
 
 interface SwitchRowProps {
   title: string;
@@ -19,7 +19,7 @@ interface SwitchRowProps {
 export function SwitchRow({ title, subtitle, isOn, onChange }: SwitchRowProps): ReactNode {
   const playHapticFeedback = useHapticFeedback();
   const thumbStyle = useAnimatedStyle(() => ({
-    transform: [{ translateX: withTiming(isOn ? THUMB_TRAVEL : 0, { duration: 150 }) }],
+    transform: [{ translateX: withTiming(isOn ? THUMB_TRAVEL_DP : 0, { duration: 150 }) }],
   }));
 
   function toggleSwitch(): void {

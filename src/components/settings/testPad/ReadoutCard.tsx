@@ -7,7 +7,7 @@ import { Text } from '@/components/ui/Text';
 import type { LiveValues } from '@/hooks/settings/useTestPad';
 import type { PointerCapabilities } from '@/input/types';
 
-const CONTENT_HEIGHT = 80;
+const CONTENT_HEIGHT_DP = 80;
 
 export interface ReadoutProps {
   values: LiveValues;
@@ -38,7 +38,7 @@ export function ReadoutCard({
         {title}
       </Text>
       {/* A height that followed the content would resize the pad, and so cancel the stroke. */}
-      <View className="justify-center gap-1.5" style={{ height: CONTENT_HEIGHT * fontScale }}>
+      <View className="justify-center gap-1.5" style={{ height: CONTENT_HEIGHT_DP * fontScale }}>
         {unsupportedPointer ? (
           <>
             <Text variant="label" color="warning">

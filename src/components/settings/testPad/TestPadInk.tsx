@@ -16,9 +16,9 @@ import { StyleSheet } from 'react-native';
 import type { InkSegment } from '@/domain/testPadInk';
 import { useThemeColors } from '@/hooks/useThemeColors';
 
-const MIN_LINE_WIDTH = 1;
-const MAX_LINE_WIDTH = 22;
-const GRID_SPACING = 22;
+const MIN_LINE_WIDTH_DP = 1;
+const MAX_LINE_WIDTH_DP = 22;
+const GRID_SPACING_DP = 22;
 
 interface SegmentProps {
   samples: PenSample[];
@@ -52,8 +52,8 @@ export function TestPadInk({ size, segments }: { size: Size; segments: InkSegmen
 const DotGrid = memo(function DotGrid({ width, height }: Size): ReactNode {
   const colors = useThemeColors();
   const rowPaths = Array.from(
-    { length: Math.ceil(height / GRID_SPACING) },
-    (_, rowIndex) => `M${GRID_SPACING / 2} ${(rowIndex + 0.5) * GRID_SPACING}H${width}`,
+    { length: Math.ceil(height / GRID_SPACING_DP) },
+    (_, rowIndex) => `M${GRID_SPACING_DP / 2} ${(rowIndex + 0.5) * GRID_SPACING_DP}H${width}`,
   );
 
   return (
@@ -65,7 +65,7 @@ const DotGrid = memo(function DotGrid({ width, height }: Size): ReactNode {
         strokeCap="round"
         color={colors.outline}
       >
-        <DashPathEffect intervals={[0, GRID_SPACING]} />
+        <DashPathEffect intervals={[0, GRID_SPACING_DP]} />
       </Path>
     </Canvas>
   );
@@ -84,7 +84,7 @@ function drawSegment(canvas: SkCanvas, { samples, size, color }: SegmentProps): 
 
   samples.forEach((end, index) => {
     const start = samples[index - 1] ?? end;
-    paint.setStrokeWidth(Math.max(end.pressure * MAX_LINE_WIDTH, MIN_LINE_WIDTH));
+    paint.setStrokeWidth(Math.max(end.pressure * MAX_LINE_WIDTH_DP, MIN_LINE_WIDTH_DP));
     canvas.drawLine(start.x * width, start.y * height, end.x * width, end.y * height, paint);
   });
   paint.dispose();

@@ -39,7 +39,7 @@ export function TiltReadout({ values: { tiltX, tiltY }, capabilities }: ReadoutP
 
 /** The pen seen from above: the needle points to where its top leans. */
 function TiltDial({ tiltX, tiltY }: { tiltX: number; tiltY: number }): ReactNode {
-  const leanFraction = Math.min(Math.hypot(tiltX, tiltY) / DIAL_RANGE_DEGREES, 1);
+  const tiltFraction = Math.min(Math.hypot(tiltX, tiltY) / DIAL_RANGE_DEGREES, 1);
   const directionRadians = Math.atan2(tiltY, tiltX).toFixed(3);
 
   return (
@@ -51,7 +51,7 @@ function TiltDial({ tiltX, tiltY }: { tiltX: number; tiltY: number }): ReactNode
         style={{ transform: [{ rotate: `${directionRadians}rad` }] }}
       >
         <View className="w-1/2" />
-        <View className="h-0.5 bg-accent" style={{ width: `${leanFraction * 50}%` }} />
+        <View className="h-0.5 bg-accent" style={{ width: `${tiltFraction * 50}%` }} />
         <View className="-ml-[5px] h-2.5 w-2.5 rounded-full bg-accent" />
       </View>
     </View>
