@@ -74,6 +74,24 @@ describe('ConfigurationStore', () => {
     expect(device.lastUsedAt).toBe('2026-04-02T08:30:00.000Z');
   });
 
+  it('keeps a device that another instance added', () => {
+    const store = openStore();
+    new ConfigurationStore(directory).addDevice('Phone');
+
+    store.removeDevice(DEVICE_ID);
+
+    expect(new ConfigurationStore(directory).listDevices()).toMatchObject([{ name: 'Phone' }]);
+  });
+
+  it('does not restore a device that another instance removed', () => {
+    const store = openStore();
+    new ConfigurationStore(directory).removeDevice(DEVICE_ID);
+
+    store.recordDeviceUse(DEVICE_ID);
+
+    expect(new ConfigurationStore(directory).listDevices()).toEqual([]);
+  });
+
   itWithFileModes('makes the file readable by its owner only', () => {
     openStore().addDevice('Phone');
     expect(statSync(filePath).mode & 0o777).toBe(0o600);

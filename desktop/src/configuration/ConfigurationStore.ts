@@ -48,24 +48,22 @@ export class ConfigurationStore {
       pairKey: randomBytes(PAIR_KEY_BYTE_COUNT).toString('base64'),
       lastUsedAt: new Date().toISOString(),
     };
-    this.saveDevices([...this.pairedDevices, device]);
+    this.updateDevices((devices) => [...devices, device]);
     return this.getCredentials(device);
   }
 
   removeDevice(deviceId: string): void {
-    this.saveDevices(this.pairedDevices.filter((device) => device.deviceId !== deviceId));
+    this.updateDevices((devices) => devices.filter((device) => device.deviceId !== deviceId));
   }
 
   recordDeviceUse(deviceId: string): void {
     const usedDevice = this.pairedDevices.find((device) => device.deviceId === deviceId);
-    if (
-      !usedDevice ||
-      Math.abs(Date.now() - Date.parse(usedDevice.lastUsedAt)) < LAST_USE_PRECISION_MS
-    )
-      return;
-    const updatedDevice = { ...usedDevice, lastUsedAt: new Date().toISOString() };
-    this.saveDevices(
-      this.pairedDevices.map((device) => (device === usedDevice ? updatedDevice : device)),
+    if (!usedDevice) return;
+    const elapsedMs = Math.abs(Date.now() - Date.parse(usedDevice.lastUsedAt));
+    if (elapsedMs < LAST_USE_PRECISION_MS) return;
+    const lastUsedAt = new Date().toISOString();
+    this.updateDevices((devices) =>
+      devices.map((device) => (device.deviceId === deviceId ? { ...device, lastUsedAt } : device)),
     );
   }
 
@@ -73,7 +71,10 @@ export class ConfigurationStore {
     return { hostId: this.hostId, deviceId, pairKey: Buffer.from(pairKey, 'base64') };
   }
 
-  private saveDevices(pairedDevices: PairedDevice[]): void {
+  /** Reads the file again, because two instances that start at the same moment can both run. */
+  private updateDevices(applyChange: (devices: PairedDevice[]) => PairedDevice[]): void {
+    const savedDevices = readConfigurationFile(this.filePath)?.pairedDevices ?? this.pairedDevices;
+    const pairedDevices = applyChange(savedDevices);
     writeConfigurationFile(this.filePath, { hostId: this.hostId, pairedDevices });
     this.pairedDevices = pairedDevices;
   }
