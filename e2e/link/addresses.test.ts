@@ -27,7 +27,7 @@ async function startRoute(link) {
   };
 }
 
-function connectTo(addresses, preferredLink = 'auto') {
+function connectToAddresses(addresses, preferredLink = 'auto') {
   const { controller, target } = createTestClient(computer);
   addCleanup(() => controller.disconnect());
   controller.setPreferredLink(preferredLink);
@@ -43,14 +43,14 @@ describe('a computer with several addresses', () => {
     const [vpn, ethernet, wifi] = await Promise.all(['wifi', 'wifi', 'wifi'].map(startRoute));
     vpn.stallNetwork();
     await ethernet.close();
-    const controller = connectTo([vpn.address, ethernet.address, wifi.address]);
+    const controller = connectToAddresses([vpn.address, ethernet.address, wifi.address]);
     expect(await waitForAddress(controller)).toEqual(wifi.address);
   });
 
   it('is reached when another computer has its saved address', async () => {
     const otherComputer = await startTestComputer();
     const addresses = [getLoopbackAddress(otherComputer.port)];
-    const controller = connectTo(addresses);
+    const controller = connectToAddresses(addresses);
     await waitUntil(() => otherComputer.logEntries.some((entry) => entry.reason === 'wrongHost'));
     addresses.push(getLoopbackAddress(computer.port));
     jest.advanceTimersByTime(1_000);
@@ -61,7 +61,7 @@ describe('a computer with several addresses', () => {
     const forger = await startRawCompanion();
     const wifi = await startRoute('wifi');
     wifi.stallNetwork();
-    const controller = connectTo([getLoopbackAddress(forger.port), wifi.address]);
+    const controller = connectToAddresses([getLoopbackAddress(forger.port), wifi.address]);
     const { peer } = await forger.acceptAuth();
     peer.sendFrame('42["refused",{"reason":"keyRefused"}]');
     await peer.waitForClose();
@@ -78,26 +78,26 @@ describe('the preferred link', () => {
   });
 
   it.each(['wifi', 'usb'])('%s is used when it is chosen', async (link) => {
-    const controller = connectTo([wifi.address, usb.address], link);
+    const controller = connectToAddresses([wifi.address, usb.address], link);
     expect((await waitForAddress(controller)).link).toBe(link);
   });
 
   it('auto selects USB although Wi-Fi answers first', async () => {
     usb.stallNetwork();
-    const controller = connectTo([wifi.address, usb.address]);
+    const controller = connectToAddresses([wifi.address, usb.address]);
     await waitUntil(() => wifi.hasEvent('session:accept'));
     usb.resumeTraffic();
     expect((await waitForAddress(controller)).link).toBe('usb');
   });
 
   it('auto starts no session on the link that it did not select', async () => {
-    await waitForAddress(connectTo([wifi.address, usb.address]));
+    await waitForAddress(connectToAddresses([wifi.address, usb.address]));
     expect(wifi.hasEvent('companion:status')).toBe(false);
   });
 
   it('auto selects Wi-Fi when USB is silent', async () => {
     usb.stallNetwork();
-    const controller = connectTo([wifi.address, usb.address]);
+    const controller = connectToAddresses([wifi.address, usb.address]);
     await waitUntil(() => wifi.hasEvent('session:accept'));
     const address = await waitUntil(() => {
       jest.advanceTimersByTime(10);
@@ -106,8 +106,16 @@ describe('the preferred link', () => {
     expect(address.link).toBe('wifi');
   });
 
+  it('applies to a handshake that is in progress', async () => {
+    const controller = connectToAddresses([wifi.address, usb.address]);
+
+    controller.setPreferredLink('wifi');
+
+    expect((await waitForAddress(controller)).link).toBe('wifi');
+  });
+
   it('applies to a running session', async () => {
-    const controller = connectTo([wifi.address, usb.address]);
+    const controller = connectToAddresses([wifi.address, usb.address]);
     await waitForAddress(controller);
     controller.setPreferredLink('wifi');
     expect((await waitForAddress(controller)).link).toBe('wifi');

@@ -50,6 +50,8 @@ export class ClientSession {
       getFrameSink: () => settings.frameSink,
       onLinkOpened: (link) => this.sendStreamSettings(link),
       onLinkEstablished: ({ address }) => {
+        // `preferredLink` can change during the handshake.
+        if (!this.isAllowed(address)) return this.supervisor.connect();
         this.heldKeys.resendKeys();
         state.updateSnapshot({ state: 'streaming', address });
       },
