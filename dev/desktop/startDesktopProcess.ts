@@ -5,11 +5,9 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
-import {
-  callControlApi,
-  formatPageUrl,
-  sendControlCommand,
-} from '../../desktop/src/control/controlClient';
+import { io } from 'socket.io-client';
+
+import { formatPageUrl, sendControlCommand } from '../../desktop/src/control/controlClient';
 import { readInstanceFile } from '../../desktop/src/control/instance';
 import type { ControlAccess, ControlState } from '../../desktop/src/control/types';
 import { FakeAdbServer } from '../adb/FakeAdbServer';
@@ -125,8 +123,13 @@ export async function startDesktopProcess(options: DesktopProcessOptions): Promi
   };
 }
 
-async function fetchState(access: ControlAccess): Promise<ControlState> {
-  return (await (await callControlApi(access, 'state')).json()) as ControlState;
+/** Connects as the control page does, and resolves with the first state. */
+function fetchState({ origin, token }: ControlAccess): Promise<ControlState> {
+  const socket = io(origin, { auth: { token }, forceNew: true, transports: ['websocket'] });
+  return new Promise<ControlState>((resolve, reject) => {
+    socket.on('state', resolve).on('connect_error', reject);
+    socket.on('disconnect', (reason) => reject(new Error(`no state event before ${reason}`)));
+  }).finally(() => socket.close());
 }
 
 async function waitForControlServer(spawnedProcess: SpawnedDesktopProcess): Promise<ControlAccess> {

@@ -8,14 +8,13 @@ export function formatPageUrl({ origin, token }: ControlAccess): string {
   return `${origin}/#${token}`;
 }
 
-/** Sends a POST request when there is a `body`, otherwise a GET request. */
 export async function callControlApi(
   { origin, token }: ControlAccess,
-  endpoint: 'state' | 'commands' | 'page-links',
-  body?: object,
+  endpoint: 'commands' | 'page-links',
+  body: object,
 ): Promise<Response> {
   const response = await fetch(`${origin}/api/${endpoint}`, {
-    method: body ? 'POST' : 'GET',
+    method: 'POST',
     headers: { Authorization: `Bearer ${token}`, 'Content-Type': 'application/json' },
     body: JSON.stringify(body),
     signal: AbortSignal.timeout(REQUEST_TIMEOUT_MS),

@@ -4,14 +4,13 @@ import type { Companion } from '../types';
 import { controlCommandSchema, runCommand } from './commands';
 import type { PageLinks } from './PageLinks';
 import { isSameOrigin, isValidToken, SECURITY_HEADERS } from './requestGuards';
-import type { ControlAccess, ControlState } from './types';
+import type { ControlAccess } from './types';
 
 interface RequestHandlerOptions {
   access: ControlAccess;
   companion: Companion;
   pageDirectory: string;
   pageLinks: PageLinks;
-  getState: () => ControlState;
   onQuit: () => void;
 }
 
@@ -34,14 +33,11 @@ export function createRequestHandler(options: RequestHandlerOptions): Express {
 }
 
 function createApiRouter(options: RequestHandlerOptions): Router {
-  const { access, companion, pageLinks, getState, onQuit } = options;
+  const { access, companion, pageLinks, onQuit } = options;
   const router = express.Router();
   router.use((request, response, next) => {
     if (isValidToken(request.headers.authorization?.replace(/^Bearer /, ''), access)) next();
     else response.sendStatus(401);
-  });
-  router.get('/state', (_request, response) => {
-    response.json(getState());
   });
   router.post('/page-links', (_request, response) => {
     response.json({ pageLink: pageLinks.createLink() });

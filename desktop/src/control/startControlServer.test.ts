@@ -28,6 +28,8 @@ async function sendRequest(url, headers = {}, body = undefined) {
   return response.resume();
 }
 
+const requestPageLink = (headers) => sendRequest('/api/page-links', headers, '{}');
+
 /** Resolves with the name of the first event. */
 function connectSocket(token, extraHeaders = {}) {
   const socket = io(server.access.origin, {
@@ -42,7 +44,7 @@ function connectSocket(token, extraHeaders = {}) {
 
 describe('HTTP API', () => {
   it('accepts the token', async () => {
-    expect((await sendRequest('/api/state', { authorization })).statusCode).toBe(200);
+    expect((await requestPageLink({ authorization })).statusCode).toBe(200);
   });
 
   it.each([
@@ -50,7 +52,7 @@ describe('HTTP API', () => {
     ['an empty token', { authorization: 'Bearer ' }],
     ['a wrong token', { authorization: `Bearer ${'A'.repeat(43)}` }],
   ])('refuses %s', async (_name, headers) => {
-    expect((await sendRequest('/api/state', headers)).statusCode).toBe(401);
+    expect((await requestPageLink(headers)).statusCode).toBe(401);
   });
 
   it.each([
@@ -59,7 +61,7 @@ describe('HTTP API', () => {
     { origin: 'http://127.0.0.1:8081' },
     { origin: 'null' },
   ])('refuses %j despite a valid token', async (headers) => {
-    expect((await sendRequest('/api/state', { authorization, ...headers })).statusCode).toBe(403);
+    expect((await requestPageLink({ authorization, ...headers })).statusCode).toBe(403);
   });
 
   it('runs no command without the token', async () => {

@@ -45,7 +45,7 @@ export async function startControlServer(options: ControlServerOptions): Promise
   const { port } = httpServer.address() as AddressInfo;
   const access = { origin: `http://${LOOPBACK_ADDRESS}:${port}`, token: createSecret() };
   const pageLinks = new PageLinks(access);
-  httpServer.on('request', createRequestHandler({ ...options, access, pageLinks, getState }));
+  httpServer.on('request', createRequestHandler({ ...options, access, pageLinks }));
 
   const socketServer = attachSocketServer(httpServer, access);
   socketServer.on('connection', (socket) => socket.emit('state', getState()));

@@ -3,7 +3,7 @@ import type { HostInfo, PenSample } from '@nibwire/protocol';
 import type { DiscoveryState } from '../discovery/types';
 import type { CompanionState } from '../types';
 
-/** Everything that the control page displays, and the body of `GET /api/state`. */
+/** Everything that the control page displays. */
 export interface ControlState extends CompanionState, DiscoveryState {
   hostInfo: HostInfo;
   /** The port that devices connect to. */
