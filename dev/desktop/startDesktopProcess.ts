@@ -1,6 +1,5 @@
-import { spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { closeSync, openSync, readFileSync } from 'node:fs';
+import { readFileSync } from 'node:fs';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
@@ -12,12 +11,13 @@ import { readInstanceFile } from '../../desktop/src/control/instance';
 import type { ControlAccess, ControlState } from '../../desktop/src/control/types';
 import { FakeAdbServer } from '../adb/FakeAdbServer';
 import { waitUntil } from '../testing/waitUntil';
+import { spawnWithOutputFile, type Command } from './spawnWithOutputFile';
 
 const START_TIMEOUT_MS = 90_000;
 
 export interface DesktopProcessOptions {
   /** A program and arguments that call `runDesktopApp`; see `createSourceCommand`. */
-  command: [string, ...string[]];
+  command: Command;
   /** These follow, and so override, `--host 127.0.0.1 --port 0 --config-dir <directory>`. */
   args?: string[];
   /** Added to the environment of this process. */
@@ -52,7 +52,7 @@ export interface DesktopProcess
 }
 
 /** Returns the command that runs a TypeScript entry point without a build. */
-export function createSourceCommand(entryPoint: string): DesktopProcessOptions['command'] {
+export function createSourceCommand(entryPoint: string): Command {
   return [process.execPath, '--require', require.resolve('tsx/cjs'), entryPoint];
 }
 
@@ -62,7 +62,7 @@ export async function spawnDesktopProcess(
 ): Promise<SpawnedDesktopProcess> {
   const temporaryDirectory = await mkdtemp(path.join(tmpdir(), 'nibwire-desktop-'));
   const {
-    command: [program, ...programArgs],
+    command,
     args = [],
     configurationDirectory = path.join(temporaryDirectory, 'configuration'),
   } = options;
@@ -77,14 +77,12 @@ export async function spawnDesktopProcess(
   if (!options.shouldOpenPage) defaultArgs.push('--no-open');
   const adbServer = await FakeAdbServer.start();
 
-  // Node under Wine cannot write to a pipe.
   const outputPath = path.join(temporaryDirectory, 'output.log');
-  const outputDescriptor = openSync(outputPath, 'a');
-  const child = spawn(program, [...programArgs, ...defaultArgs, ...args], {
-    env: { ...process.env, ...options.environment, ANDROID_ADB_SERVER_PORT: `${adbServer.port}` },
-    stdio: ['ignore', outputDescriptor, outputDescriptor],
-  });
-  closeSync(outputDescriptor);
+  const child = spawnWithOutputFile(
+    [...command, ...defaultArgs, ...args],
+    { ...options.environment, ANDROID_ADB_SERVER_PORT: `${adbServer.port}` },
+    outputPath,
+  );
   const exitCode = once(child, 'exit').then(() => child.exitCode);
 
   return {

@@ -1,7 +1,7 @@
 import { type ChildProcessWithoutNullStreams, execFileSync, spawn } from 'node:child_process';
 import { once } from 'node:events';
 
-type Command = [string, ...string[]];
+import type { Command } from '../desktop/spawnWithOutputFile';
 
 /** Keeps a namespace alive until its standard input closes, which includes the exit of the test. */
 const HOLDER_COMMAND = ['sh', '-c', 'ip link set lo up && echo ready && exec cat'];

@@ -63,3 +63,9 @@ export function waitForSessionState(
     checkSnapshot(controller.getSnapshot());
   });
 }
+
+export async function waitForEndReason(
+  controller: SessionController,
+): Promise<SessionSnapshot['endReason']> {
+  return (await waitForSessionState(controller, 'ended')).endReason;
+}

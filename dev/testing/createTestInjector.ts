@@ -7,7 +7,7 @@ import type { FakeInputDevices } from '../fakeComputer/FakeInputDevices';
 import { FAKE_DISPLAY } from '../fakeComputer/layout';
 import { createPenSample } from './createPenSample';
 
-export interface TestInjector {
+interface TestInjector {
   injector: InputInjector;
   injected: FakeInputDevices;
   injectSamples: (...samples: Partial<PenSample>[]) => PenActivity | null;

@@ -5,7 +5,7 @@ import { join } from 'node:path';
 
 import sirv from 'sirv';
 
-export interface PreviewServer {
+interface PreviewServer {
   origin: string;
   close: () => void;
 }

@@ -2,10 +2,11 @@ import { randomUUID } from 'node:crypto';
 import path from 'node:path';
 
 import { bundleDesktopApp } from '../../desktop/bundleDesktopApp';
+import type { Command } from '../desktop/spawnWithOutputFile';
 import { XorgDesktop } from '../xorg/XorgDesktop';
 import { compileNativeCode } from './compileNativeCode';
 import { copyWindowsBinaries, copyWindowsNode } from './fetchWindowsPackages';
-import { WineProcess, type Command } from './WineProcess';
+import { WineProcess } from './WineProcess';
 
 const ENTRY_POINTS = {
   companion: path.join(__dirname, 'main.ts'),

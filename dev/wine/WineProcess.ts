@@ -1,30 +1,24 @@
-import { spawn, type ChildProcess } from 'node:child_process';
+import type { ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
-import { closeSync, openSync, readFileSync } from 'node:fs';
+import { readFileSync } from 'node:fs';
 
+import { spawnWithOutputFile, type Command } from '../desktop/spawnWithOutputFile';
 import { waitUntil } from '../testing/waitUntil';
 import { parseEvents, type NativeEvents } from './nativeEvents';
 
 const EVENT_TIMEOUT_MS = 60_000;
 
-export type Command = [program: string, ...args: string[]];
-
-/** A Windows program. Its output goes to a file, because Node under Wine cannot write to a pipe. */
+/** A Windows program that prints its events as lines of JSON. */
 export class WineProcess {
   private readonly child: ChildProcess;
   private readonly exitEvent: Promise<unknown>;
 
   constructor(
-    [program, ...args]: Command,
+    command: Command,
     environment: Record<string, string>,
     private readonly outputPath: string,
   ) {
-    const outputDescriptor = openSync(outputPath, 'a');
-    this.child = spawn(program, args, {
-      env: { ...process.env, ...environment },
-      stdio: ['ignore', outputDescriptor, outputDescriptor],
-    });
-    closeSync(outputDescriptor);
+    this.child = spawnWithOutputFile(command, environment, outputPath);
     this.exitEvent = once(this.child, 'exit');
   }
 

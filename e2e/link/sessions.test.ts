@@ -1,4 +1,4 @@
-import { waitForSessionState } from '../../dev/testing/connectClient';
+import { waitForEndReason, waitForSessionState } from '../../dev/testing/connectClient';
 import { createTemporaryDirectory } from '../../dev/testing/createTemporaryDirectory';
 import { getLoopbackAddress } from '../../dev/testing/getLoopbackAddress';
 import { installFakeClock } from '../../dev/testing/installFakeClock';
@@ -14,9 +14,6 @@ import {
 import { waitUntil } from '../../dev/testing/waitUntil';
 
 beforeEach(installFakeClock);
-
-const waitForEndReason = async (controller) =>
-  (await waitForSessionState(controller, 'ended')).endReason;
 
 async function connectPhone({ companion, port }) {
   const phone = startTestClient({ credentials: await pairDevice(companion, 'Phone'), port });

@@ -1,4 +1,4 @@
-import { waitForSessionState } from '../../dev/testing/connectClient';
+import { waitForEndReason, waitForSessionState } from '../../dev/testing/connectClient';
 import { createPenMessage } from '../../dev/testing/createPenMessage';
 import { installFakeClock } from '../../dev/testing/installFakeClock';
 import { startRawCompanion } from '../../dev/testing/rawLink/startRawCompanion';
@@ -24,7 +24,6 @@ async function startStreaming() {
 }
 
 const waitForEvent = (event) => new Promise((resolve) => controller.events.on(event, resolve));
-const waitForEndReason = async () => (await waitForSessionState(controller, 'ended')).endReason;
 
 function createFrame(frameId) {
   return {
@@ -56,13 +55,13 @@ describe('connecting', () => {
   it.each(['versionMismatch', 'keyRefused'])('ends on the refusal %s', async (reason) => {
     const { peer } = await companion.acceptAuth();
     peer.sendFrame(`42["refused",{"reason":"${reason}"}]`);
-    expect(await waitForEndReason()).toBe(reason);
+    expect(await waitForEndReason(controller)).toBe(reason);
   });
 
   it('does not retry after a refusal', async () => {
     const { peer } = await companion.acceptAuth();
     peer.sendFrame('42["refused",{"reason":"keyRefused"}]');
-    await waitForEndReason();
+    await waitForEndReason(controller);
     const getAddresses = jest.spyOn(target, 'getAddresses');
     jest.advanceTimersByTime(30_000);
     expect(getAddresses).not.toHaveBeenCalled();
@@ -151,7 +150,7 @@ describe('receiving', () => {
   it.each(['disconnected', 'replaced', 'removed'])('ends on session:end %s', async (reason) => {
     const peer = await startStreaming();
     peer.sendMessage('session:end', { reason });
-    expect(await waitForEndReason()).toBe(reason);
+    expect(await waitForEndReason(controller)).toBe(reason);
   });
 });
 
