@@ -1,6 +1,10 @@
 import type { Rectangle } from '@nibwire/protocol';
 
-import type { CapturedImage, ScreenCapturer } from '../../desktop/src/platform/types';
+import {
+  BYTES_PER_PIXEL,
+  type CapturedImage,
+  type ScreenCapturer,
+} from '../../desktop/src/platform/types';
 
 type RegionRenderer = ScreenCapturer['captureRegion'];
 
@@ -9,7 +13,7 @@ const GREY_LEVEL = 0x80;
 function renderGreyRegion(region: Rectangle, pixelRatio: number): CapturedImage {
   const width = region.width * pixelRatio;
   const height = region.height * pixelRatio;
-  const bytesPerRow = width * 4;
+  const bytesPerRow = width * BYTES_PER_PIXEL;
   return { width, height, bytesPerRow, pixels: Buffer.alloc(bytesPerRow * height, GREY_LEVEL) };
 }
 

@@ -108,22 +108,27 @@ export interface Permissions {
   requestPermission(permission: Permission): void;
 }
 
+export interface InputDevices {
+  pen: PenDevice;
+  gestures: TouchscreenDevice | TrackpadDevice;
+  keyboard: Keyboard;
+}
+
 /** Everything that the companion's main thread calls in the OS. */
-export interface Platform {
+export interface Platform extends InputDevices {
   os: HostOs;
   /** The name that the user gave this computer. */
   computerName: string;
   windowSystem: WindowSystem;
-  pen: PenDevice;
-  gestures: TouchscreenDevice | TrackpadDevice;
-  keyboard: Keyboard;
   permissions: Permissions;
   /** Keeps the computer and its displays awake until the returned function is called. */
   preventIdleSleep(): () => void;
   close(): void;
 }
 
-/** Rows of 4-byte pixels in the order blue, green, red, unused. */
+/** A pixel of a `CapturedImage` has the bytes blue, green, red, unused. */
+export const BYTES_PER_PIXEL = 4;
+
 export interface CapturedImage extends Size {
   /** Valid until the next capture. */
   pixels: Buffer;

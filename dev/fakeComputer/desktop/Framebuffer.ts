@@ -6,12 +6,11 @@ import {
   uniteRectangles,
 } from '@nibwire/protocol';
 
-import type { CapturedImage } from '../../../desktop/src/platform/types';
+import { BYTES_PER_PIXEL, type CapturedImage } from '../../../desktop/src/platform/types';
 import { FAKE_DISPLAY } from '../layout';
 import { containsRectangle } from './geometry';
 
 const BOUNDS = FAKE_DISPLAY.bounds;
-const BYTES_PER_PIXEL = 4;
 const BYTES_PER_ROW = BOUNDS.width * BYTES_PER_PIXEL;
 
 function getByteOffset({ x, y }: Point): number {

@@ -1,8 +1,7 @@
 import type { Point, Rectangle } from '@nibwire/protocol';
 
-import type { ScreenCapturer } from '../../../desktop/src/platform/types';
+import { BYTES_PER_PIXEL, type ScreenCapturer } from '../../../desktop/src/platform/types';
 import { createWindowsCapturer } from '../../../desktop/src/platform/windows';
-import { BYTES_PER_PIXEL } from '../../../desktop/src/platform/windows/bindings/windef';
 
 /** Reduces the Windows capturer's images and callbacks to values that JSON can carry. */
 export class CaptureProbe {

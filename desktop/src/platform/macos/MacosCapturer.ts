@@ -1,6 +1,6 @@
 import type { Rectangle } from '@nibwire/protocol';
 
-import type { CapturedImage, ScreenCapturer } from '../types';
+import { BYTES_PER_PIXEL, type CapturedImage, type ScreenCapturer } from '../types';
 import type { NativeApi } from './native/createNativeApi';
 import { type ReleasePool, withReleasePool } from './native/releasePool';
 import type { Reference } from './native/types';
@@ -8,7 +8,6 @@ import { NULL_WINDOW_ID, WindowListOption } from './windowSystem/windowList';
 
 const BEST_RESOLUTION = 1 << 3;
 const NOMINAL_RESOLUTION = 1 << 4;
-const BYTES_PER_PIXEL = 4;
 const BITS_PER_COMPONENT = 8;
 const COPY_BLEND_MODE = 17;
 

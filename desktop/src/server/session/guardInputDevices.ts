@@ -1,7 +1,5 @@
-import type { Platform } from '../../platform/types';
+import type { InputDevices } from '../../platform/types';
 import type { RunGuarded } from '../createErrorGuard';
-
-type InputDevices = Pick<Platform, 'pen' | 'gestures' | 'keyboard'>;
 
 /** Returns devices that never throw, so one failed OS call cannot leave the other keys held. */
 export function guardInputDevices(

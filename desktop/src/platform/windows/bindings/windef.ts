@@ -11,8 +11,6 @@ export const BOOL = 'int32';
 /** koffi writes an output parameter to the array's element. */
 export type Output<Value> = [Value];
 
-export const BYTES_PER_PIXEL = 4;
-
 export const POINT = koffi.struct({ x: 'int32', y: 'int32' });
 
 /** `right` and `bottom` are exclusive. */

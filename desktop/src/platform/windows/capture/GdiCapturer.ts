@@ -1,7 +1,7 @@
 import type { Rectangle, Size } from '@nibwire/protocol';
 import koffi from 'koffi';
 
-import type { CapturedImage } from '../../types';
+import { BYTES_PER_PIXEL, type CapturedImage } from '../../types';
 import {
   BitBlt,
   BITMAPINFOHEADER,
@@ -17,7 +17,7 @@ import {
   SRCCOPY,
 } from '../bindings/gdi';
 import { GetLastError } from '../bindings/processes';
-import { BYTES_PER_PIXEL, type Output, type Pointer } from '../bindings/windef';
+import type { Output, Pointer } from '../bindings/windef';
 
 interface Bitmap extends CapturedImage {
   handle: Pointer;

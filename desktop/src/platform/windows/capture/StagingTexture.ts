@@ -1,7 +1,7 @@
 import type { Rectangle, Size } from '@nibwire/protocol';
 import koffi from 'koffi';
 
-import type { CapturedImage } from '../../types';
+import { BYTES_PER_PIXEL, type CapturedImage } from '../../types';
 import { checkResult } from '../bindings/com';
 import {
   D3D_DRIVER_TYPE_UNKNOWN,
@@ -14,7 +14,7 @@ import {
   ID3D11DeviceContext,
 } from '../bindings/d3d11';
 import { DXGI_FORMAT_B8G8R8A8_UNORM } from '../bindings/dxgi';
-import { BYTES_PER_PIXEL, type Output, type Pointer, type Rect } from '../bindings/windef';
+import type { Output, Pointer, Rect } from '../bindings/windef';
 import type { ComReferences } from './ComReferences';
 
 /** A texture that the GPU writes and the CPU reads, on its own Direct3D device. */
