@@ -15,6 +15,16 @@ export function clamp(value: number, min: number, max: number): number {
   return Math.min(Math.max(value, min), max);
 }
 
+/** The edges count as inside. */
+export function containsPoint({ x, y, width, height }: Rectangle, point: Point): boolean {
+  return point.x >= x && point.x <= x + width && point.y >= y && point.y <= y + height;
+}
+
+export function containsRectangle(outer: Rectangle, inner: Rectangle): boolean {
+  const bottomRight = { x: inner.x + inner.width, y: inner.y + inner.height };
+  return containsPoint(outer, inner) && containsPoint(outer, bottomRight);
+}
+
 /** Returns null when the rectangles do not overlap. */
 export function intersectRectangles(first: Rectangle, second: Rectangle): Rectangle | null {
   const x = Math.max(first.x, second.x);

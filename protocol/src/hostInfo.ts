@@ -1,14 +1,10 @@
 import { z } from 'zod';
 
 import { MAX_NAME_LENGTH } from './constants';
+import { truncateText } from './truncateText';
 
 export const hostOsSchema = z.enum(['windows', 'mac', 'linux']);
 export type HostOs = z.infer<typeof hostOsSchema>;
-
-/** Returns the first `maxLength` code points of `text`, so no surrogate pair is split. */
-export function truncateText(text: string, maxLength: number): string {
-  return Array.from(text).slice(0, maxLength).join('');
-}
 
 /** A computer or device name as its operating system reports it, cut to MAX_NAME_LENGTH. */
 export const peerNameSchema = z

@@ -17,3 +17,4 @@ export * from './pairingHandshake';
 export * from './SecureChannel';
 export * from './sessionHandshake';
 export * from './singleFrameParser';
+export * from './truncateText';

@@ -1,5 +1,6 @@
 import { createCanvas, type SKRSContext2D } from '@napi-rs/canvas';
 import {
+  containsRectangle,
   intersectRectangles,
   type Point,
   type Rectangle,
@@ -8,7 +9,6 @@ import {
 
 import { BYTES_PER_PIXEL, type CapturedImage } from '../../../desktop/src/platform/types';
 import { FAKE_DISPLAY } from '../layout';
-import { containsRectangle } from './geometry';
 
 const BOUNDS = FAKE_DISPLAY.bounds;
 const BYTES_PER_ROW = BOUNDS.width * BYTES_PER_PIXEL;

@@ -1,6 +1,7 @@
 import { DOMMatrix, type SKRSContext2D } from '@napi-rs/canvas';
 import {
   clamp,
+  containsPoint,
   type KeyCode,
   type Point,
   type Rectangle,
@@ -10,7 +11,7 @@ import {
 import type { PenEvent } from '../../../desktop/src/platform/types';
 import { ARTWORK_BOUNDS, drawArtwork } from './drawArtwork';
 import { drawClipped, fillRectangle } from './drawing';
-import { containsPoint, createSquare, subtractPoints } from './geometry';
+import { createSquare, subtractPoints } from './geometry';
 import { InkLayer } from './InkLayer';
 import {
   BRUSH_SIZES,

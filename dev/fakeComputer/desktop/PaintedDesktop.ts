@@ -1,5 +1,5 @@
 import type { SKRSContext2D } from '@napi-rs/canvas';
-import { type KeyCode, type Point, type Rectangle } from '@nibwire/protocol';
+import { containsPoint, type KeyCode, type Point, type Rectangle } from '@nibwire/protocol';
 
 import type { DesktopWindow, PenEvent } from '../../../desktop/src/platform/types';
 import { roundOutward } from '../../../desktop/src/stream/rectangles';
@@ -10,7 +10,7 @@ import { DocumentApplication } from './DocumentApplication';
 import { drawBackground } from './drawBackground';
 import { coversRegion, drawWindow } from './drawWindow';
 import { Framebuffer } from './Framebuffer';
-import { containsPoint, subtractPoints } from './geometry';
+import { subtractPoints } from './geometry';
 import { getViewChange } from './getViewChange';
 import { PaintApplication } from './PaintApplication';
 import type { Application } from './types';

@@ -1,9 +1,8 @@
 import type { SKRSContext2D } from '@napi-rs/canvas';
-import type { HostOs, Rectangle } from '@nibwire/protocol';
+import { containsRectangle, type HostOs, type Rectangle } from '@nibwire/protocol';
 
 import type { DesktopWindow } from '../../../desktop/src/platform/types';
 import { drawClipped, drawIcon, drawText, fillCircle, fillRectangle } from './drawing';
-import { containsRectangle } from './geometry';
 import type { Application, WindowColors } from './types';
 
 export const TITLE_BAR_HEIGHT = 44;

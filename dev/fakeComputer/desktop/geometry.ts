@@ -7,13 +7,3 @@ export function createSquare({ x, y }: Point, halfSide: number): Rectangle {
 export function subtractPoints(first: Point, second: Point): Point {
   return { x: first.x - second.x, y: first.y - second.y };
 }
-
-/** The edges count as inside. */
-export function containsPoint({ x, y, width, height }: Rectangle, point: Point): boolean {
-  return point.x >= x && point.x <= x + width && point.y >= y && point.y <= y + height;
-}
-
-export function containsRectangle(outer: Rectangle, inner: Rectangle): boolean {
-  const bottomRight = { x: inner.x + inner.width, y: inner.y + inner.height };
-  return containsPoint(outer, inner) && containsPoint(outer, bottomRight);
-}

@@ -1,6 +1,4 @@
-import { isDeepStrictEqual } from 'node:util';
-
-import { uniteRectangles, type Rectangle } from '@nibwire/protocol';
+import { containsRectangle, type Rectangle } from '@nibwire/protocol';
 
 import type { CapturedImage } from '../../types';
 import { checkResult } from '../bindings/com';
@@ -68,7 +66,7 @@ export class OutputDuplication {
   /** Returns null before the first frame, on a rotated display, and for a region that leaves it. */
   captureRegion(region: Rectangle): CapturedImage | null {
     const { bounds } = this.geometry;
-    const containsRegion = isDeepStrictEqual(uniteRectangles(bounds, region), bounds);
+    const containsRegion = containsRectangle(bounds, region);
     if (!this.hasFrame || isRotated(this.geometry) || !containsRegion) return null;
     return this.stagingTexture.readRegion({
       ...region,
