@@ -1,10 +1,4 @@
-import type {
-  GestureMessage,
-  HostInfo,
-  KeyMessage,
-  PenMessage,
-  Permission,
-} from '@nibwire/protocol';
+import type { AppSessionMessage, HostInfo, Permission } from '@nibwire/protocol';
 import type { Emitter } from 'nanoevents';
 import type { Logger } from 'pino';
 
@@ -54,11 +48,10 @@ export interface CompanionState {
   permissions: PermissionState[];
 }
 
-export type InputMessage =
-  | { event: 'pen'; payload: PenMessage }
-  | { event: 'gesture'; payload: GestureMessage }
-  | { event: 'key'; payload: KeyMessage }
-  | { event: 'text'; payload: { text: string } };
+export type InputMessage = Extract<
+  AppSessionMessage,
+  { event: 'pen' | 'gesture' | 'key' | 'text' }
+>;
 
 export interface CompanionEvents {
   stateChange: (state: CompanionState) => void;

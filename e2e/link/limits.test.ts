@@ -130,8 +130,9 @@ describe('while a paired device draws', () => {
     ],
   ];
   // macOS has one loopback address.
-  if (process.platform !== 'darwin')
+  if (process.platform !== 'darwin') {
     limits.push(['socket 65', openTooManySockets, { reason: 'tooManyConnections' }]);
+  }
 
   describe.each(limits)('%s', (_limit, exceedLimit, expectedRefusal) => {
     it('is refused', async () => {

@@ -52,6 +52,7 @@ async function recordSession() {
   ]);
   for (const [event, data] of events) peer.sendEvent(event, data);
   await peer.receiveMessage('frame');
+  // `pop` removes this session's key event, so that a test sees only later ones.
   await waitUntil(() => computer.platform.injected.keyEvents.pop());
   return { auth, events };
 }

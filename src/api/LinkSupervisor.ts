@@ -81,7 +81,7 @@ export class LinkSupervisor {
         this.options.onPong(delayMs);
         if (this.link === link && !this.isEstablished) this.establishLink(link);
       },
-      // A link that fails before its first pong waits for the next retry, so it cannot spin.
+      // Before the first pong, reconnecting at once could loop, so the next retry does it.
       onLost: () => (this.isEstablished ? this.connect() : this.closeLink()),
     });
     this.link = link;

@@ -1,4 +1,4 @@
-import { companionStatusSchema } from '@nibwire/protocol';
+import { permissionSchema } from '@nibwire/protocol';
 import { z } from 'zod';
 
 import type { Companion } from '../types';
@@ -6,10 +6,7 @@ import type { Companion } from '../types';
 export const controlCommandSchema = z.discriminatedUnion('type', [
   z.object({ type: z.enum(['allowPairing', 'denyPairing']), pairingId: z.string() }),
   z.object({ type: z.literal('removeDevice'), deviceId: z.string() }),
-  z.object({
-    type: z.literal('requestPermission'),
-    permission: companionStatusSchema.shape.missingPermissions.element,
-  }),
+  z.object({ type: z.literal('requestPermission'), permission: permissionSchema }),
   z.object({ type: z.enum(['disconnectDevice', 'quit']) }),
 ]);
 

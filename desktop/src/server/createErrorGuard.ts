@@ -10,8 +10,9 @@ export function createErrorGuard(logger: Logger): RunGuarded {
     try {
       return action();
     } catch (error) {
-      if (lastErrors.get(operation) !== String(error))
+      if (lastErrors.get(operation) !== String(error)) {
         logger.error({ err: error }, `${operation} failed`);
+      }
       lastErrors.set(operation, String(error));
       return null;
     }

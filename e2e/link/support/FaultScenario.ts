@@ -32,8 +32,9 @@ export class FaultScenario {
   constructor(readonly session: TestSession) {
     this.unsubscribeFunctions = [
       session.companion.events.on('input', ({ event, payload }) => {
-        if (event === 'pen')
+        if (event === 'pen') {
           payload.samples.forEach(({ timestamp }) => this.recordDelivery(timestamp));
+        }
       }),
       session.controller.events.on('change', ({ state }) => {
         if (state !== 'streaming') this.linkId += 1;

@@ -26,8 +26,9 @@ const invalidValue = fc.oneof(
 
 /** Replaces `value`, or one value at any depth inside it. */
 function corruptValue(value: unknown): fc.Arbitrary<unknown> {
-  if (typeof value !== 'object' || value === null || value instanceof Uint8Array)
+  if (typeof value !== 'object' || value === null || value instanceof Uint8Array) {
     return invalidValue;
+  }
   const corruptedCopies = Object.entries(value).map(([key, child]) =>
     corruptValue(child).map((corrupted) =>
       Object.assign(Array.isArray(value) ? [] : {}, value, { [key]: corrupted }),

@@ -22,7 +22,7 @@ export type SessionEndMessage = z.infer<typeof sessionEndMessageSchema>;
 export const pingMessageSchema = z.object({ timestamp: timestampSchema });
 
 /** `screenRecording` and `accessibility` are macOS's; `uinput` is write access on Linux. */
-const permissionSchema = z.enum(['screenRecording', 'accessibility', 'uinput']);
+export const permissionSchema = z.enum(['screenRecording', 'accessibility', 'uinput']);
 export type Permission = z.infer<typeof permissionSchema>;
 
 /** Sent at the start of a session and whenever a field changes. */

@@ -8,7 +8,7 @@ import { Pairing } from './Pairing';
 
 const MAX_REQUESTS_PER_MINUTE = 10;
 
-/** Admits one pairing at a time. One rate limit covers every address, completed or not. */
+/** Admits one pairing at a time. Every request, from any address, counts against one rate limit. */
 export class PairingManager {
   private pairing: Pairing | null = null;
   private readonly requestLimiter = new RateLimiter(MAX_REQUESTS_PER_MINUTE, 60_000);
@@ -20,9 +20,8 @@ export class PairingManager {
       'pair:request',
       (request) => this.readRequest(request),
       (result) => {
-        if ('reason' in result) connection.refuse(result);
-        else
-          this.pairing = new Pairing(this.context, connection, result, () => this.clearPairing());
+        if ('reason' in result) return connection.refuse(result);
+        this.pairing = new Pairing(this.context, connection, result, () => this.clearPairing());
       },
     );
   }

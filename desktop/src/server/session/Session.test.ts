@@ -176,7 +176,7 @@ describe('idle sleep', () => {
   });
 });
 
-describe('a link that falls behind', () => {
+describe('a link with a backlog', () => {
   /** Pings that were sent 1 s apart arrive 2 s apart. */
   async function delayPings(pingCount) {
     for (let index = 0; index <= pingCount; index += 1) {

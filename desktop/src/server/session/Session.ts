@@ -20,7 +20,7 @@ import { StatusReporter } from './StatusReporter';
 
 const REFRESH_INTERVAL_MS = 200;
 
-/** The session of an authenticated device. An error in the OS is logged and the session goes on. */
+/** The session of an authenticated device. An error in the OS is logged and does not end it. */
 export class Session {
   private readonly injector: InputInjector;
   private readonly sourceTracker: SourceTracker;

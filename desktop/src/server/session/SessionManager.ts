@@ -1,5 +1,6 @@
 import {
   acceptSession,
+  type AppSessionMessage,
   type companionSessionEvents,
   type SendMessage,
   type SessionAuth,
@@ -39,12 +40,9 @@ export class SessionManager {
       connection,
       device: { deviceId, name: pairedDevice.name, remoteAddress: connection.remoteAddress },
       sequenceNumber: this.handshakeCount,
-      sendMessage: connection.bindChannel(handshake.channel, (message) => {
-        if (this.current?.connection === connection) this.current.session.handleMessage(message);
-        else if (message.event === 'session:start')
-          this.startSession(accepted, message.payload.isReconnection);
-        else connection.refuse({ reason: 'invalidMessage' });
-      }),
+      sendMessage: connection.bindChannel(handshake.channel, (message) =>
+        this.routeMessage(accepted, message),
+      ),
     };
   }
 
@@ -61,12 +59,23 @@ export class SessionManager {
     this.current?.connection.close();
   }
 
+  private routeMessage(accepted: AcceptedConnection, message: AppSessionMessage): void {
+    if (this.current?.connection === accepted.connection) {
+      this.current.session.handleMessage(message);
+    } else if (message.event === 'session:start') {
+      this.startSession(accepted, message.payload.isReconnection);
+    } else {
+      accepted.connection.refuse({ reason: 'invalidMessage' });
+    }
+  }
+
   private startSession(accepted: AcceptedConnection, isReconnection: boolean): void {
     const { connection, device, sendMessage } = accepted;
     const { configuration, logger, onStateChange } = this.context;
     if (!configuration.findDevice(device.deviceId)) return endConnection(accepted, 'removed');
-    if (!this.canReplaceSession(accepted, isReconnection))
+    if (!this.canReplaceSession(accepted, isReconnection)) {
       return endConnection(accepted, 'replaced');
+    }
 
     this.endSession('replaced');
     connection.completeHandshake();

@@ -2,14 +2,14 @@ import { wifiOutline } from 'ionicons/icons';
 import type { ReactNode } from 'react';
 
 import type { ControlState } from '../../../src/control/types';
-import { listTypedAddresses } from '../addresses';
+import { listDisplayedAddresses } from '../addresses';
 import { PermissionRow } from './PermissionRow';
 import { Row } from './ui/Row';
 import { Section } from './ui/Section';
 import { UsbRows } from './UsbRows';
 
 export function ComputerSection({ state }: { state: ControlState }): ReactNode {
-  const addresses = listTypedAddresses(state.addresses, state.port);
+  const addresses = listDisplayedAddresses(state.addresses, state.port);
 
   return (
     <Section title="This computer">

@@ -114,12 +114,14 @@ export class QuartzEventSource {
 
   private setFields(event: Reference, fields: Record<string, number | undefined>): void {
     for (const [name, field] of Object.entries(INTEGER_FIELDS)) {
-      if (fields[name] !== undefined)
+      if (fields[name] !== undefined) {
         this.api.CGEventSetIntegerValueField(event, field, fields[name]);
+      }
     }
     for (const [name, field] of Object.entries(DOUBLE_FIELDS)) {
-      if (fields[name] !== undefined)
+      if (fields[name] !== undefined) {
         this.api.CGEventSetDoubleValueField(event, field, fields[name]);
+      }
     }
   }
 }

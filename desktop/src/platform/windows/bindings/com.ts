@@ -12,8 +12,9 @@ export function isFailure(result: number): boolean {
 }
 
 export function checkResult(functionName: string, result: number): void {
-  if (isFailure(result))
+  if (isFailure(result)) {
     throw new Error(`${functionName} failed with HRESULT 0x${result.toString(16)}`);
+  }
 }
 
 /** Returns the bytes of a GUID, whose first three fields are little-endian. */

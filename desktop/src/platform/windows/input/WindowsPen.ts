@@ -95,8 +95,9 @@ export class WindowsPen implements PenDevice {
 
 function getPenFlags({ action, tool }: PenEvent): number {
   // With the eraser flags, the contact of a right click would erase.
-  if (action === 'rightDown' || action === 'rightMove' || action === 'rightUp')
+  if (action === 'rightDown' || action === 'rightMove' || action === 'rightUp') {
     return PEN_FLAG_BARREL;
+  }
   if (tool === 'pen') return 0;
   return action === 'down' || action === 'move'
     ? PEN_FLAG_INVERTED | PEN_FLAG_ERASER

@@ -30,8 +30,9 @@ interface ResolvedKey {
 }
 
 export function resolveKey(code: KeyCode): ResolvedKey {
-  if (!isCharacterKey(code))
+  if (!isCharacterKey(code)) {
     return { keyDown: createKeyDown(NAMED_KEYS[code]), requiredModifiers: [] };
+  }
   const layout = getForegroundLayout();
   const { virtualKey, shiftState } = findCharacterKey(code, layout);
   const scanCode = MapVirtualKeyExW(virtualKey, MAPVK_VK_TO_VSC, layout);

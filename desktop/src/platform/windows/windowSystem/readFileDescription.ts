@@ -10,8 +10,9 @@ import type { Output, Pointer } from '../bindings/windef';
 /** Returns the FileDescription of an executable's version resource, in its first language. */
 export function readFileDescription(executablePath: string): string | undefined {
   const block = Buffer.alloc(GetFileVersionInfoSizeW(executablePath, null));
-  if (block.length === 0 || !GetFileVersionInfoW(executablePath, 0, block.length, block))
+  if (block.length === 0 || !GetFileVersionInfoW(executablePath, 0, block.length, block)) {
     return undefined;
+  }
   const translation = findValue(block, '\\VarFileInfo\\Translation');
   if (!translation) return undefined;
   const languageId = formatWord(translation.readUInt16LE(0));
