@@ -92,6 +92,23 @@ test('toolbar positions', async ({ page, canvas, computer, fingers }) => {
   await saveScreenshot(page, 'canvas-toolbar-dragged');
 });
 
+test('long shortcut names', async ({ page, app, canvas, computer }) => {
+  await canvas.open(computer);
+  await canvas.selectQuickSetting('button', 'Edit shortcuts');
+  for (const [row, label] of [
+    ['Brush, B, Tap', 'Eyedropper'],
+    ['Eraser, E, Tap', 'Flip canvas'],
+    ['Smaller, [, Tap', 'Новый слой'],
+  ] as const) {
+    await app.getButton(row).click();
+    await page.getByLabel('Name').fill(label);
+    await app.getButton('Save shortcut').click();
+  }
+  await expect(app.getButton('Add shortcut')).toBeVisible();
+  await app.getButton('Back').click();
+  await saveScreenshot(page, 'canvas-long-names');
+});
+
 test('notices', async ({ page, app, canvas, computer }) => {
   const { windowSystem } = computer.platform;
   await canvas.open(computer, 'Mountain lake');

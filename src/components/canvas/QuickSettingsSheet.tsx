@@ -21,7 +21,7 @@ interface RowsProps {
   closeSheet: (action?: () => void) => void;
 }
 
-/** What is used too rarely for a place on the toolbar. */
+/** The controls that are used too rarely to be on the toolbar. */
 export function QuickSettingsSheet(): ReactNode {
   const { t } = useTranslation('canvas');
   const { computer, dialog, setDialog } = useCanvasContext();
@@ -34,13 +34,18 @@ export function QuickSettingsSheet(): ReactNode {
     setDialog(null);
   }
 
+  function runPendingAction(): void {
+    pendingAction.current?.();
+    pendingAction.current = undefined;
+  }
+
   return (
     <Sheet
       isVisible={dialog === 'settings'}
       title={computer.name}
       maxWidth={isWide ? 760 : undefined}
       onClose={() => closeSheet()}
-      onHidden={() => pendingAction.current?.()}
+      onHidden={runPendingAction}
     >
       <ScrollView contentContainerClassName={`gap-4 pb-4 ${isWide ? 'flex-row' : ''}`}>
         <Section label={t('quickSettings.tools')} className={columnClass}>

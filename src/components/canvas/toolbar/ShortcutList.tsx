@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { FlatList, View } from 'react-native';
 
 import type { Shortcut } from '@/domain/shortcut';
-import { useShortcutStore, useStores } from '@/hooks/useStores';
+import { useSessionStore, useShortcutStore, useStores } from '@/hooks/useStores';
 import { formatKeyNames, formatKeySymbols } from '@/i18n/keyNames';
 
 import { useCanvasContext } from '../CanvasContext';
@@ -17,6 +17,7 @@ export function ShortcutList(): ReactNode {
   const { computer, layout, input } = useCanvasContext();
   const { isVertical, shortcutLength, hasHiddenShortcuts } = layout.toolbar.layout;
   const shortcuts = useShortcutStore(({ profiles }) => profiles[computer.os].shortcuts);
+  const isKeyHeld = useSessionStore(({ heldKeys }) => heldKeys.length > 0);
   const itemStyle = isVertical ? { height: shortcutLength } : { width: shortcutLength };
 
   return (
@@ -27,7 +28,8 @@ export function ShortcutList(): ReactNode {
       aria-label={t('toolbar.shortcuts')}
       data={shortcuts}
       horizontal={!isVertical}
-      scrollEnabled={hasHiddenShortcuts}
+      // On Android a scroll cancels every touch, so a drifting finger would release its key.
+      scrollEnabled={hasHiddenShortcuts && !isKeyHeld}
       fadingEdgeLength={FADING_EDGE_LENGTH}
       windowSize={5}
       getItemLayout={(_, index) => ({

@@ -13,7 +13,7 @@ const FITTED_TEXT_PROPS = {
   className: 'max-w-full text-center',
 };
 
-/** A longer title takes the caption's line too. */
+/** A longer title of several words takes the caption's line too. */
 const MAX_SINGLE_LINE_LENGTH = 8;
 
 export interface ToolbarButtonProps extends Omit<TouchButtonProps, 'className' | 'children'> {
@@ -34,7 +34,7 @@ export function ToolbarButton({
 }: ToolbarButtonProps): ReactNode {
   const { isSelected } = buttonProps;
   const contentColor = isSelected ? 'background' : color;
-  const hasLongTitle = title.length > MAX_SINGLE_LINE_LENGTH;
+  const isTitleWrapped = title.length > MAX_SINGLE_LINE_LENGTH && title.includes(' ');
 
   function getBackgroundClass(isPressed: boolean): string {
     if (isSelected) return 'bg-accent';
@@ -54,12 +54,12 @@ export function ToolbarButton({
               {...FITTED_TEXT_PROPS}
               variant={titleVariant}
               color={contentColor}
-              numberOfLines={hasLongTitle ? 2 : 1}
+              numberOfLines={isTitleWrapped ? 2 : 1}
             >
               {title}
             </Text>
           )}
-          {caption !== undefined && !hasLongTitle && (
+          {caption !== undefined && !isTitleWrapped && (
             <Text
               {...FITTED_TEXT_PROPS}
               variant="small"
