@@ -1,12 +1,12 @@
 import { z } from 'zod';
 
+import { PREFERRED_LINKS } from './address';
+
 export const PRESSURE_CURVES = ['soft', 'linear', 'firm'] as const;
 export type PressureCurve = (typeof PRESSURE_CURVES)[number];
 
 export const ACCENT_NAMES = ['sky', 'teal', 'green', 'orange', 'red', 'pink'] as const;
 export type AccentName = (typeof ACCENT_NAMES)[number];
-
-export const PREFERRED_LINKS = ['auto', 'wifi', 'usb'] as const;
 
 export const MIN_PRESSURE_LIMIT = 0.3;
 

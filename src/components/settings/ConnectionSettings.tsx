@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { LINK_ICONS } from '@/components/ui/iconNames';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { RadioRow } from '@/components/ui/RadioRow';
-import { PREFERRED_LINKS } from '@/domain/settings';
+import { PREFERRED_LINKS } from '@/domain/address';
 import { useSetting } from '@/hooks/settings/useSetting';
 import { useStreamingLink } from '@/hooks/settings/useStreamingLink';
 
