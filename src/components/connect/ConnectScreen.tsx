@@ -13,6 +13,7 @@ import { useWindowClass } from '@/hooks/useWindowClass';
 import { AddressDialog } from './AddressDialog';
 import { ComputerActions } from './ComputerActions';
 import { NearbyComputerList } from './NearbyComputerList';
+import { ResumeCard } from './ResumeCard';
 import { SavedComputerList } from './SavedComputerList';
 import { SearchIndicator } from './SearchIndicator';
 import { SetupSteps } from './SetupSteps';
@@ -26,11 +27,12 @@ const LAYOUT_CLASSES = {
 
 export function ConnectScreen(): ReactNode {
   const { t } = useTranslation('connect');
-  const { isWide } = useWindowClass();
+  const { isTablet, isWide } = useWindowClass();
   const { savedEntries, nearbyEntries, isOffline, openComputer } = useConnectScreen();
   const [isAddingAddress, setIsAddingAddress] = useState(false);
   const [menuComputer, setMenuComputer] = useState<Computer | null>(null);
 
+  const lastUsedComputer = savedEntries[0]?.computer;
   const hasSavedComputers = savedEntries.length > 0;
   const isEmpty = !hasSavedComputers && nearbyEntries.length === 0;
   const wideLayout = hasSavedComputers ? 'columns' : 'centeredColumns';
@@ -51,6 +53,9 @@ export function ConnectScreen(): ReactNode {
     >
       <ScrollView contentContainerClassName="grow gap-4 pb-4" showsVerticalScrollIndicator={false}>
         {isOffline && <Banner icon="cloud-offline-outline" message={t('offline')} />}
+        {isTablet && isWide && lastUsedComputer && (
+          <ResumeCard computer={lastUsedComputer} onOpen={openComputer} />
+        )}
         <View className={LAYOUT_CLASSES[isWide ? wideLayout : 'stacked']}>
           <View className={columnClasses}>
             {hasSavedComputers ? (
@@ -65,6 +70,11 @@ export function ConnectScreen(): ReactNode {
           </View>
           <View className={columnClasses}>
             {isEmpty && <SetupSteps />}
+            {!isEmpty && isOffline && (
+              <Section label={t('setup')}>
+                <SetupSteps />
+              </Section>
+            )}
             {!isEmpty && !isOffline && (
               <NearbyComputerList entries={nearbyEntries} onOpen={openComputer} />
             )}

@@ -5,14 +5,14 @@ import { View } from 'react-native';
 import { Text } from '@/components/ui/Text';
 import { useWindowClass } from '@/hooks/useWindowClass';
 
-import { WelcomeIllustration } from './WelcomeIllustration';
+import { DrawingIllustration } from './DrawingIllustration';
 
 export function Welcome(): ReactNode {
   const { t } = useTranslation('connect');
   const { isTablet } = useWindowClass();
   return (
     <View className="items-center gap-2">
-      <WelcomeIllustration width={isTablet ? 320 : 210} />
+      <DrawingIllustration width={isTablet ? 320 : 210} />
       <Text role="heading" variant={isTablet ? 'heading' : 'title'} className="mt-2 text-center">
         {t('empty.title')}
       </Text>

@@ -12,7 +12,7 @@ const INK_PATH =
 const PEN_PATH = 'M0 0L-4.5 -12V-58a4.5 4.5 0 0 1 9 0V-12Z';
 
 /** A stroke drawn on a tablet that also appears on a monitor. */
-export function WelcomeIllustration({ width }: { width: number }): ReactNode {
+export function DrawingIllustration({ width }: { width: number }): ReactNode {
   const colors = useThemeColors();
   const scale = width / DESIGN_SIZE.width;
   return (
