@@ -52,6 +52,7 @@ export function createPairingStore(
       cancellation.abort();
       attempt?.cancel();
       attempt = null;
+      set({ target: null, progress: { step: 'connecting' } });
     },
   }));
 
