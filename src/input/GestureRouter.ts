@@ -1,9 +1,9 @@
-import { clamp, type Rectangle } from '@nibwire/protocol';
+import { clamp, containsPoint, type Rectangle } from '@nibwire/protocol';
 
 import type { Settings } from '@/domain/settings';
 
 import type { InputContext, SourceGesture, ViewGesture } from './types';
-import { containsPoint, normalizePoint } from './viewGeometry';
+import { normalizePoint } from './viewGeometry';
 
 // The range that `gestureMessageSchema` accepts.
 const MIN_PINCH = 0.01;

@@ -1,7 +1,7 @@
-import type { PenPhase, PenSample, Rectangle } from '@nibwire/protocol';
+import { containsPoint, type PenPhase, type PenSample, type Rectangle } from '@nibwire/protocol';
 
 import type { InputContext, PointerCapabilities } from './types';
-import { containsPoint, normalizePoint } from './viewGeometry';
+import { normalizePoint } from './viewGeometry';
 
 /** The values of a pen sample, with `x` and `y` still in view coordinates. */
 export type PenReading = Omit<PenSample, 'phase'>;

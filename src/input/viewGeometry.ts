@@ -15,10 +15,6 @@ export function exceedsTouchSlop(start: Point, current: Point): boolean {
   return measureDistance(start, current) > TOUCH_SLOP_DP;
 }
 
-export function containsPoint({ x, y, width, height }: Rectangle, point: Point): boolean {
-  return point.x >= x && point.x <= x + width && point.y >= y && point.y <= y + height;
-}
-
 /** Returns `point` as fractions of `bounds`, clamped to 0–1. */
 export function normalizePoint(bounds: Rectangle, point: Point): Point {
   return {
