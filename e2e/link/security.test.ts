@@ -21,7 +21,7 @@ import { waitUntil } from '../../dev/testing/waitUntil';
 import { startFrameRecorder } from './support/startFrameRecorder';
 
 const SESSION_MESSAGES = [
-  ['session:start', { isReconnection: false }],
+  ['session:start', { isReconnection: false, lastSourceRevision: 0 }],
   ['source:set', { source: null, shouldRaise: false }],
   ['viewport:set', SMALL_VIEWPORT],
   ['key', { action: 'down', code: 'Delete' }],

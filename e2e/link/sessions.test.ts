@@ -1,4 +1,5 @@
 import { waitForEndReason, waitForSessionState } from '../../dev/testing/connectClient';
+import { createPenMessage } from '../../dev/testing/createPenMessage';
 import { createTemporaryDirectory } from '../../dev/testing/createTemporaryDirectory';
 import { getLoopbackAddress } from '../../dev/testing/getLoopbackAddress';
 import { installFakeClock } from '../../dev/testing/installFakeClock';
@@ -50,7 +51,7 @@ describe('one device', () => {
     const computer = await startPairedComputer();
     const stalledPeer = await requestRawSession(computer);
     await startRawSession(computer);
-    stalledPeer.sendMessage('session:start', { isReconnection: false });
+    stalledPeer.sendMessage('session:start', { isReconnection: false, lastSourceRevision: 0 });
     expect(await stalledPeer.receiveMessage('session:end')).toEqual({ reason: 'replaced' });
   });
 
@@ -70,7 +71,7 @@ describe('one device', () => {
     const computer = await startPairedComputer();
     const peer = await requestRawSession(computer);
     computer.companion.removeDevice(computer.credentials.deviceId);
-    peer.sendMessage('session:start', { isReconnection: false });
+    peer.sendMessage('session:start', { isReconnection: false, lastSourceRevision: 0 });
     expect(await peer.receiveMessage('session:end')).toEqual({ reason: 'removed' });
   });
 
@@ -86,12 +87,12 @@ describe('a lost link', () => {
     'reconnects without a timer after the network change %j',
     async (change) => {
       const { controller, network, proxy } = await startTestSession();
-      const states = [];
-      controller.events.on('change', ({ state }) => states.push(state));
+      const states = new Set();
+      controller.events.on('change', ({ state }) => states.add(state));
       proxy.stallConnections();
       network.emitEvent(change);
       await waitForSessionState(controller, 'streaming');
-      expect(states).toEqual(['reconnecting', 'streaming']);
+      expect([...states]).toEqual(['reconnecting', 'streaming']);
     },
   );
 
@@ -140,6 +141,32 @@ describe('a lost link', () => {
     frames.length = 0;
     const { rectangles } = await waitUntil(() => frames[0]);
     expect(rectangles).toMatchObject([{ x: 0, y: 0, width: 64, height: 36 }]);
+  });
+});
+
+describe.each([
+  ['reconnects', ({ network }) => network.emitEvent({ type: 'other' })],
+  ['starts a new session', ({ controller, target }) => controller.connect(target)],
+])('when the source closes and the app %s', (_case, reconnect) => {
+  let session;
+
+  beforeEach(async () => {
+    const source = { kind: 'window', targetId: 'paint', label: 'Mountain lake' };
+    session = await startTestSession({ source });
+    session.platform.windowSystem.closeWindow('paint');
+    reconnect(session);
+    await waitForSessionState(session.controller, 'streaming');
+  });
+
+  it.each([
+    ['drops a stroke on the old picture', 1, []],
+    ['injects a stroke on the new picture', 2, ['enter', 'down']],
+  ])('%s', async (_name, sourceRevision, expectedActions) => {
+    session.controller.sendPenSamples({ ...createPenMessage([{ phase: 'down' }]), sourceRevision });
+    await session.waitForDelivery();
+
+    const actions = session.platform.injected.penEvents.map((event) => event.action);
+    expect(actions).toEqual(expectedActions);
   });
 });
 

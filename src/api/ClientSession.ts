@@ -19,12 +19,14 @@ export interface SessionSettings {
   preferredLink: PreferredLink;
   viewport: Viewport | null;
   frameSink: FrameSink | null;
+  /** Revisions never repeat, so input on the picture of an earlier connection is dropped. */
+  lastSourceRevision: number;
 }
 
 interface SessionOptions {
   crypto: CryptoProvider;
   target: SessionTarget;
-  settings: Readonly<SessionSettings>;
+  settings: SessionSettings;
   state: SessionState;
   /** The listener must then call `close`. */
   onEnd: (reason: SessionEndReason) => void;
@@ -47,6 +49,7 @@ export class ClientSession {
       credentials: target.credentials,
       getAddresses: () =>
         deduplicateAddresses(target.getAddresses().filter((address) => this.isAllowed(address))),
+      getLastSourceRevision: () => settings.lastSourceRevision,
       getFrameSink: () => settings.frameSink,
       onLinkOpened: (link) => this.sendStreamSettings(link),
       onLinkEstablished: ({ address }) => {
@@ -123,9 +126,10 @@ export class ClientSession {
   }
 
   private handleStateMessage({ event, payload }: StateMessage): void {
-    const { state, onEnd } = this.options;
+    const { settings, state, onEnd } = this.options;
     switch (event) {
       case 'source:changed':
+        settings.lastSourceRevision = payload.sourceRevision;
         this.sourceRequest = { source: payload.source, shouldRaise: false };
         return state.updateSnapshot({ source: payload });
       case 'source:closed':

@@ -14,6 +14,7 @@ interface SupervisorOptions extends Omit<LinkListener, 'onLost'> {
   crypto: CryptoProvider;
   credentials: SessionCredentials;
   getAddresses: () => ComputerAddress[];
+  getLastSourceRevision: () => number;
   /** Sends the state that the companion needs before it can stream. */
   onLinkOpened: (link: SessionLink) => void;
   /** The companion has started the session and accepted that state. */
@@ -85,7 +86,10 @@ export class LinkSupervisor {
       onLost: () => (this.isEstablished ? this.connect() : this.closeLink()),
     });
     this.link = link;
-    link.sendMessage('session:start', { isReconnection: this.isReconnection });
+    link.sendMessage('session:start', {
+      isReconnection: this.isReconnection,
+      lastSourceRevision: this.options.getLastSourceRevision(),
+    });
     this.options.onLinkOpened(link);
     link.heartbeat.sendPing();
   }

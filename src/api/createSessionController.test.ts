@@ -187,7 +187,10 @@ describe('reconnecting', () => {
   it('says that the session is a reconnection', async () => {
     (await startStreaming()).close();
     const peer = await companion.acceptProof();
-    expect(await peer.receiveMessage('session:start')).toEqual({ isReconnection: true });
+    expect(await peer.receiveMessage('session:start')).toEqual({
+      isReconnection: true,
+      lastSourceRevision: 0,
+    });
   });
 
   it('restores the active source without raising it', async () => {

@@ -22,7 +22,12 @@ export function createSessionController({
   lifecycle,
 }: ControllerOptions): SessionController {
   const state = new SessionState();
-  const settings: SessionSettings = { preferredLink: 'auto', viewport: null, frameSink: null };
+  const settings: SessionSettings = {
+    preferredLink: 'auto',
+    viewport: null,
+    frameSink: null,
+    lastSourceRevision: 0,
+  };
   let session: ClientSession | null = null;
   let networkState: NetworkState | null = null;
   let isInBackground = false;

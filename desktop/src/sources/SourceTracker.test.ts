@@ -25,11 +25,15 @@ beforeEach(() => {
   windowSystem = new FakeWindowSystem();
   windowSystem.addWindow(SKETCH);
   [activeSource, geometry, closedSources] = [undefined, undefined, []];
-  tracker = new SourceTracker(windowSystem, {
-    onSourceClose: (source) => closedSources.push(source),
-    onSourceChange: (value) => (activeSource = value),
-    onGeometryChange: (value) => (geometry = value),
-  });
+  tracker = new SourceTracker(
+    windowSystem,
+    {
+      onSourceClose: (source) => closedSources.push(source),
+      onSourceChange: (value) => (activeSource = value),
+      onGeometryChange: (value) => (geometry = value),
+    },
+    0,
+  );
 });
 
 function selectSource(source, { shouldRaise = true } = {}) {

@@ -28,6 +28,7 @@ export class SourceTracker {
   constructor(
     private readonly windowSystem: WindowSystem,
     private readonly listener: SourceListener,
+    private lastSourceRevision: number,
   ) {}
 
   get isMinimized(): boolean {
@@ -79,7 +80,7 @@ export class SourceTracker {
   private activateSource(source: SourceRef): void {
     const location = locateSource(this.windowSystem, source);
     const area = typeof location === 'string' ? null : location;
-    const sourceRevision = (this.activeSource?.sourceRevision ?? 0) + 1;
+    const sourceRevision = ++this.lastSourceRevision;
     this.activeSource = { source, sourceRevision, ...(area ? getPixelSize(area) : UNKNOWN_SIZE) };
     this.listener.onSourceChange(this.activeSource);
     this.setGeometry(area, sourceRevision);

@@ -56,7 +56,7 @@ export async function requestRawSession({ port, credentials }: PairedEndpoint): 
 /** Starts a session on the primary display. It sends no pings. */
 export async function startRawSession(endpoint: PairedEndpoint): Promise<RawPeer> {
   const peer = await requestRawSession(endpoint);
-  peer.sendMessage('session:start', { isReconnection: false });
+  peer.sendMessage('session:start', { isReconnection: false, lastSourceRevision: 0 });
   peer.sendMessage('source:set', { source: null, shouldRaise: false });
   await peer.receiveMessage('source:changed');
   return peer;

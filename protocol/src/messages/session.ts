@@ -1,12 +1,15 @@
 import { z } from 'zod';
 
-import { timestampSchema } from './fields';
+import { sourceRevisionSchema, timestampSchema } from './fields';
 
 /** The app's first encrypted message. It proves that the handshake is not a replay. */
 export const sessionStartMessageSchema = z.object({
   /** An automatic reconnection never replaces another device's session. */
   isReconnection: z.boolean(),
+  /** The newest revision that the app has received, or 0. This session's revisions follow it. */
+  lastSourceRevision: sourceRevisionSchema,
 });
+export type SessionStartMessage = z.infer<typeof sessionStartMessageSchema>;
 
 export const sessionEndMessageSchema = z.object({
   /**

@@ -99,7 +99,7 @@ describe('messages', () => {
   });
 
   it('refuses a second session:start', async () => {
-    peer.sendMessage('session:start', { isReconnection: false });
+    peer.sendMessage('session:start', { isReconnection: false, lastSourceRevision: 0 });
     expect(await peer.waitForRefusal()).toEqual({ reason: 'invalidMessage' });
   });
 });

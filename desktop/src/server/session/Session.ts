@@ -36,17 +36,22 @@ export class Session {
     private readonly context: ServerContext,
     private readonly connection: DeviceConnection,
     private readonly sendMessage: SendMessage<typeof companionSessionEvents>,
+    lastSourceRevision: number,
   ) {
     const { platform, frameStream, runGuarded } = context;
     this.injector = new InputInjector(guardInputDevices(platform, runGuarded));
-    this.sourceTracker = new SourceTracker(platform.windowSystem, {
-      onSourceClose: (source) => sendMessage('source:closed', { source }),
-      onSourceChange: (activeSource) => sendMessage('source:changed', activeSource),
-      onGeometryChange: (geometry) => {
-        this.injector.setSource(geometry);
-        frameStream.setSource(geometry);
+    this.sourceTracker = new SourceTracker(
+      platform.windowSystem,
+      {
+        onSourceClose: (source) => sendMessage('source:closed', { source }),
+        onSourceChange: (activeSource) => sendMessage('source:changed', activeSource),
+        onGeometryChange: (geometry) => {
+          this.injector.setSource(geometry);
+          frameStream.setSource(geometry);
+        },
       },
-    });
+      lastSourceRevision,
+    );
     this.status = new StatusReporter(context, this.sourceTracker, (status) => {
       sendMessage('companion:status', status);
     });

@@ -5,6 +5,7 @@ import {
   type SendMessage,
   type SessionAuth,
   type SessionEndMessage,
+  type SessionStartMessage,
 } from '@nibwire/protocol';
 
 import type { ConnectedDevice } from '../../types';
@@ -63,13 +64,16 @@ export class SessionManager {
     if (this.current?.connection === accepted.connection) {
       this.current.session.handleMessage(message);
     } else if (message.event === 'session:start') {
-      this.startSession(accepted, message.payload.isReconnection);
+      this.startSession(accepted, message.payload);
     } else {
       accepted.connection.refuse({ reason: 'invalidMessage' });
     }
   }
 
-  private startSession(accepted: AcceptedConnection, isReconnection: boolean): void {
+  private startSession(
+    accepted: AcceptedConnection,
+    { isReconnection, lastSourceRevision }: SessionStartMessage,
+  ): void {
     const { connection, device, sendMessage } = accepted;
     const { configuration, logger, onStateChange } = this.context;
     if (!configuration.findDevice(device.deviceId)) return endConnection(accepted, 'removed');
@@ -79,7 +83,7 @@ export class SessionManager {
 
     this.endSession('replaced');
     connection.completeHandshake();
-    const session = new Session(this.context, connection, sendMessage);
+    const session = new Session(this.context, connection, sendMessage, lastSourceRevision);
     this.current = { ...accepted, session };
     connection.onClose = () => this.handleSessionEnd(session, device);
     logger.info(
