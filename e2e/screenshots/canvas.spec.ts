@@ -184,3 +184,14 @@ test('ended sessions', async ({ page, app, canvas, computer }) => {
   await saveState(app, 'connecting', 'Connecting…');
   await saveState(app, 'unreachable', 'Computer unreachable');
 });
+
+test('unreachable over the preferred link', async ({ page, app, canvas, computer }) => {
+  await canvas.open(computer);
+  await app.open({ ports: [computer.companion.port], path: '/settings' });
+  const hasPanes = page.viewportSize()!.width >= 700;
+  if (hasPanes) await page.getByRole('tab', { name: 'Connection' }).click();
+  await page.getByRole('radio', { name: /^USB/ }).click();
+  await canvas.reopen(computer);
+  await expect(page.getByText('Your preferred link is USB.')).toBeVisible();
+  await saveScreenshot(page, 'canvas-state-unreachable-usb');
+});

@@ -3,8 +3,10 @@ import { z } from 'zod';
 
 import { computerAddressSchema } from './address';
 
+export const TOOLBAR_EDGES = ['left', 'right', 'top', 'bottom'] as const;
+
 const toolbarPositionSchema = z.object({
-  edge: z.enum(['left', 'right', 'top', 'bottom']),
+  edge: z.enum(TOOLBAR_EDGES),
   /** 0 is the start of the edge and 1 its end. */
   offset: z.number().min(0).max(1),
   folded: z.boolean(),

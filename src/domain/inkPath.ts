@@ -3,7 +3,7 @@ import type { Point } from '@nibwire/protocol';
 const MIN_RADIUS_DP = 0.5;
 const MAX_RADIUS_DP = 2.5;
 
-export interface InkPoint extends Point {
+interface InkPoint extends Point {
   pressure: number;
 }
 

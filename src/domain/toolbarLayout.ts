@@ -1,9 +1,9 @@
 // Lengths are in dp, along the toolbar's edge. Thickness is across it.
 
-export const BUTTON_LENGTH = 48;
-export const TOOLBAR_PADDING = 4;
+export const BUTTON_LENGTH_DP = 48;
+export const TOOLBAR_PADDING_DP = 4;
 /** A shortcut's label needs more width than an icon, whichever way the toolbar runs. */
-const SHORTCUT_WIDTH = 60;
+const SHORTCUT_WIDTH_DP = 60;
 const MIN_VISIBLE_SHORTCUT_COUNT = 2.5;
 
 /** Fold, Undo and Redo. */
@@ -15,8 +15,8 @@ const SESSION_BUTTON_COUNT = 3;
 const UTILITY_BUTTON_COUNT = 2;
 
 /** The length of the longest group that cannot wrap. */
-export const MIN_EDGE_LENGTH =
-  (SESSION_BUTTON_COUNT + UTILITY_BUTTON_COUNT) * BUTTON_LENGTH + 2 * TOOLBAR_PADDING;
+export const MIN_EDGE_LENGTH_DP =
+  (SESSION_BUTTON_COUNT + UTILITY_BUTTON_COUNT) * BUTTON_LENGTH_DP + 2 * TOOLBAR_PADDING_DP;
 
 export interface ToolbarGroup {
   name: 'history' | 'modifiers' | 'shortcuts' | 'session';
@@ -52,9 +52,9 @@ export interface ToolbarLayout {
 /** Wraps the groups of buttons into as few lanes as `maxLength` allows. */
 export function layOutToolbar(constraints: ToolbarConstraints): ToolbarLayout {
   const { isVertical, isFolded, isTablet, shortcutCount } = constraints;
-  const maxLaneLength = constraints.maxLength - 2 * TOOLBAR_PADDING;
-  const shortcutLength = isVertical ? BUTTON_LENGTH : SHORTCUT_WIDTH;
-  const laneThickness = isVertical ? SHORTCUT_WIDTH : BUTTON_LENGTH;
+  const maxLaneLength = constraints.maxLength - 2 * TOOLBAR_PADDING_DP;
+  const shortcutLength = isVertical ? BUTTON_LENGTH_DP : SHORTCUT_WIDTH_DP;
+  const laneThickness = isVertical ? SHORTCUT_WIDTH_DP : BUTTON_LENGTH_DP;
 
   const history = createFixedGroup('history', HISTORY_BUTTON_COUNT);
   const keyGroups: ToolbarGroup[] = [
@@ -80,8 +80,8 @@ export function layOutToolbar(constraints: ToolbarConstraints): ToolbarLayout {
   const hasHiddenShortcuts = hiddenLength > 0;
   return {
     lanes,
-    length: Math.min(laneLength, maxLaneLength) + 2 * TOOLBAR_PADDING,
-    thickness: lanes.length * laneThickness + 2 * TOOLBAR_PADDING,
+    length: Math.min(laneLength, maxLaneLength) + 2 * TOOLBAR_PADDING_DP,
+    thickness: lanes.length * laneThickness + 2 * TOOLBAR_PADDING_DP,
     shortcutLength: hasHiddenShortcuts
       ? stretchShortcut(shortcutLength, shortcutCount * shortcutLength - hiddenLength)
       : shortcutLength,
@@ -97,7 +97,7 @@ function stretchShortcut(minLength: number, listLength: number): number {
 }
 
 function createFixedGroup(name: ToolbarGroup['name'], buttonCount: number): ToolbarGroup {
-  const length = buttonCount * BUTTON_LENGTH;
+  const length = buttonCount * BUTTON_LENGTH_DP;
   return { name, length, minLength: length };
 }
 

@@ -1,7 +1,8 @@
 import { intersectRectangles } from '@nibwire/protocol';
 import fc from 'fast-check';
 
-import { dropToolbar, placeToolbar, TOOLBAR_EDGES } from './toolbarPlacement';
+import { TOOLBAR_EDGES } from './computer';
+import { dropToolbar, placeToolbar } from './toolbarPlacement';
 
 const AREA = { x: 8, y: 8, width: 1264, height: 784 };
 const CONTENT = { shortcutCount: 6, isTablet: true };

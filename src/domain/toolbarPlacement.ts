@@ -1,20 +1,19 @@
 import { clamp, type Point, type Rectangle } from '@nibwire/protocol';
 
-import type { ToolbarPosition } from './computer';
+import { TOOLBAR_EDGES, type ToolbarPosition } from './computer';
 import {
-  BUTTON_LENGTH,
+  BUTTON_LENGTH_DP,
   layOutToolbar,
-  MIN_EDGE_LENGTH,
-  TOOLBAR_PADDING,
+  MIN_EDGE_LENGTH_DP,
+  TOOLBAR_PADDING_DP,
   type ToolbarContent,
   type ToolbarLayout,
 } from './toolbarLayout';
 
-export const TOOLBAR_EDGES = ['left', 'right', 'top', 'bottom'] as const;
 type Edge = ToolbarPosition['edge'];
 
 /** From the start of the toolbar to the centre of the handle that drags it. */
-const HANDLE_OFFSET = TOOLBAR_PADDING + BUTTON_LENGTH / 2;
+const HANDLE_OFFSET_DP = TOOLBAR_PADDING_DP + BUTTON_LENGTH_DP / 2;
 
 export interface ToolbarPlacement {
   position: ToolbarPosition;
@@ -54,7 +53,7 @@ export function dropToolbar(
   const { position, layout } = placeToolbar(area, content, { edge, offset: 0, folded });
   const freeLength = Math.max(getEdgeLength(area, position.edge) - layout.length, 1);
   const distance = layout.isVertical ? pointer.y - area.y : pointer.x - area.x;
-  const offset = clamp((distance - HANDLE_OFFSET) / freeLength, 0, 1);
+  const offset = clamp((distance - HANDLE_OFFSET_DP) / freeLength, 0, 1);
   return placeToolbar(area, content, { ...position, offset });
 }
 
@@ -86,7 +85,7 @@ function resolvePosition(
   // The free hand rests beside a tablet; a thumb reaches the bottom of a phone.
   const defaultEdge = isTablet ? 'left' : 'bottom';
   const position = savedPosition ?? { edge: defaultEdge, offset: 0.5, folded: false };
-  if (getEdgeLength(area, position.edge) >= MIN_EDGE_LENGTH) return position;
+  if (getEdgeLength(area, position.edge) >= MIN_EDGE_LENGTH_DP) return position;
   return { ...position, edge: area.width > area.height ? 'bottom' : 'left' };
 }
 

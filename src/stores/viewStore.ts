@@ -12,7 +12,7 @@ import type { ViewGesture } from '@/input/types';
 import type { PresentedFrame } from '@/stream/types';
 
 /** What one Canvas displays. It changes with every frame, so components select only the zoom. */
-export interface ViewState {
+interface ViewState {
   layout: ViewLayout;
   source: ActiveSource | null;
   frame: PresentedFrame | null;
@@ -40,7 +40,9 @@ export function createViewStore(initialLayout: ViewLayout): ViewStore {
     gestureStartZoom: null,
 
     setSource(source) {
-      const isSameTarget = source.source.targetId === get().source?.source.targetId;
+      const { kind, targetId } = source.source;
+      const previous = get().source?.source;
+      const isSameTarget = kind === previous?.kind && targetId === previous.targetId;
       set(isSameTarget ? { source } : { source, zoom: FIT_ZOOM, gestureStartZoom: null });
     },
 

@@ -11,7 +11,7 @@ import { Section } from '@/components/ui/Section';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { Sheet } from '@/components/ui/Sheet';
 import { SwitchRow } from '@/components/ui/SwitchRow';
-import { TOOLBAR_EDGES } from '@/domain/toolbarPlacement';
+import { TOOLBAR_EDGES } from '@/domain/computer';
 import { useWindowClass } from '@/hooks/useWindowClass';
 
 import { useCanvasContext } from './CanvasContext';

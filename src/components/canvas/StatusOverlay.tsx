@@ -6,6 +6,7 @@ import { Button } from '@/components/ui/Button';
 import { StatusMessage } from '@/components/ui/StatusMessage';
 import type { CanvasStatus } from '@/hooks/canvas/getCanvasStatus';
 import { useStatusActions } from '@/hooks/canvas/useStatusActions';
+import { useSettingsStore } from '@/hooks/useStores';
 
 import { useCanvasContext } from './CanvasContext';
 import { STATUS_APPEARANCES } from './statusAppearances';
@@ -16,6 +17,11 @@ export function StatusOverlay({ status }: { status: CanvasStatus }): ReactNode {
   const { computer } = useCanvasContext();
   const actions = useStatusActions(computer);
   const { icon, color, primaryAction, otherActions } = STATUS_APPEARANCES[status];
+  const preferredLink = useSettingsStore(({ settings }) => settings.preferredLink);
+  const messageKey =
+    status === 'unreachable' && preferredLink !== 'auto'
+      ? (`status.unreachable.${preferredLink}Only` as const)
+      : (`status.${status}.message` as const);
 
   return (
     <View className="absolute inset-0 bg-backdrop">
@@ -25,7 +31,7 @@ export function StatusOverlay({ status }: { status: CanvasStatus }): ReactNode {
             icon={icon}
             color={color}
             title={t(`status.${status}.title`)}
-            message={t(`status.${status}.message`, { name: computer.name })}
+            message={t(messageKey, { name: computer.name })}
           >
             {primaryAction && (
               <Button label={t(`actions.${primaryAction}`)} onPress={actions[primaryAction]} />

@@ -12,7 +12,7 @@ import type { PointerInput } from '@/input/PointerInput';
 import type { RawPointerEvent } from '@/input/types';
 import type { ViewStore } from '@/stores/viewStore';
 
-const CURSOR_RADIUS = 6;
+const CURSOR_RADIUS_DP = 6;
 
 interface StreamViewProps {
   computerName: string;
@@ -45,10 +45,10 @@ export const StreamView = memo(function StreamView({
         </Group>
         <Path path={previewPath} color={colors.accent} />
         <Group style="stroke">
-          <Circle c={cursorPosition} r={CURSOR_RADIUS} strokeWidth={3} color={colors.primary} />
+          <Circle c={cursorPosition} r={CURSOR_RADIUS_DP} strokeWidth={3} color={colors.primary} />
           <Circle
             c={cursorPosition}
-            r={CURSOR_RADIUS}
+            r={CURSOR_RADIUS_DP}
             strokeWidth={1.25}
             color={colors.background}
           />

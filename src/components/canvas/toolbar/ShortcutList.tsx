@@ -10,7 +10,7 @@ import { useCanvasContext } from '../CanvasContext';
 import { HoldButton } from './HoldButton';
 import { ToolbarButton } from './ToolbarButton';
 
-const FADING_EDGE_LENGTH = 24;
+const FADING_EDGE_LENGTH_DP = 24;
 
 export function ShortcutList(): ReactNode {
   const { t } = useTranslation('canvas');
@@ -30,7 +30,7 @@ export function ShortcutList(): ReactNode {
       horizontal={!isVertical}
       // On Android a scroll cancels every touch, so a drifting finger would release its key.
       scrollEnabled={hasHiddenShortcuts && !isKeyHeld}
-      fadingEdgeLength={FADING_EDGE_LENGTH}
+      fadingEdgeLength={FADING_EDGE_LENGTH_DP}
       windowSize={5}
       getItemLayout={(_, index) => ({
         index,

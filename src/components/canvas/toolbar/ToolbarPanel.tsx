@@ -4,13 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming, type SharedValue } from 'react-native-reanimated';
 
-import { TOOLBAR_PADDING } from '@/domain/toolbarLayout';
+import { TOOLBAR_PADDING_DP } from '@/domain/toolbarLayout';
 import type { ToolbarDrag } from '@/hooks/canvas/useToolbarHandle';
 import { colors } from '@/theme/tokens';
 
 const DOCKING = { duration: 180 };
 const AT_ORIGIN = { position: 'absolute', left: 0, top: 0 } as const;
-const BORDER_WIDTH = 1;
+const BORDER_WIDTH_DP = 1;
 
 interface ToolbarPanelProps {
   bounds: Rectangle;
@@ -51,7 +51,7 @@ export function ToolbarPanel({ bounds, drag, className, children }: ToolbarPanel
           aria-label={t('toolbar.label')}
           className={`flex-1 rounded-lg border border-outline bg-inset ${className}`}
           style={{
-            padding: TOOLBAR_PADDING - BORDER_WIDTH,
+            padding: TOOLBAR_PADDING_DP - BORDER_WIDTH_DP,
             boxShadow: `0 4px 20px -4px ${colors.backdrop}`,
           }}
         >
