@@ -5,7 +5,7 @@ import type { PenActivity } from '../../desktop/src/stream/types';
 import { createFakePlatform } from '../fakeComputer/createFakePlatform';
 import type { FakeInputDevices } from '../fakeComputer/FakeInputDevices';
 import { FAKE_DISPLAY } from '../fakeComputer/layout';
-import { createPenSample } from './createPenSample';
+import { createPenMessage } from './createPenMessage';
 
 interface TestInjector {
   injector: InputInjector;
@@ -28,12 +28,7 @@ export function createTestInjector({
   return {
     injector,
     injected: platform.injected,
-    injectSamples: (...samples) =>
-      injector.injectPen({
-        target: 'source',
-        sourceRevision,
-        samples: samples.map(createPenSample),
-      }),
+    injectSamples: (...samples) => injector.injectPen(createPenMessage(samples)),
     injectGestures: (...messages) => {
       const centroid = { x: 0.5, y: 0.5 };
       for (const message of messages) {

@@ -1,17 +1,19 @@
 // The messages of xf86-input-inputtest-protocol.h: a length, a type, then the fields.
 
 import { execFileSync } from 'node:child_process';
-import { connect, type Socket } from 'node:net';
+import { closeSync, readSync, writeSync } from 'node:fs';
 
 import type { Point } from '@nibwire/protocol';
 
 import type { GesturePhase } from '../../desktop/src/platform/types';
+import { connectSync } from './connectSync';
 import { getDeviceIdentifier, getSocketPath, type DeviceName } from './xorgConfiguration';
 
-const MESSAGE_TYPES = { version: 0, motion: 2, proximity: 3, button: 4, touch: 6 };
+const MESSAGE_TYPES = { version: 0, sync: 1, motion: 2, proximity: 3, button: 4, touch: 6 };
 const TOUCH_TYPES = { begin: 18, update: 19, end: 20 };
 const PROTOCOL_VERSION_1_1 = 0x0001_0001;
 const HEADER_BYTE_COUNT = 8;
+const MAX_RESPONSE_BYTE_COUNT = 12;
 const ABSOLUTE_MODE = 1;
 
 /** The size of `xf86ITValuatorData`, and the offsets of its mask and of axes 0, 1 and 4. */
@@ -26,7 +28,7 @@ export interface Valuators extends Point {
 
 /** A client of one device of Xorg's inputtest driver. */
 export class InputTestDevice {
-  private readonly socket: Socket;
+  private readonly fd: number;
 
   constructor(
     runtimeDirectory: string,
@@ -35,8 +37,9 @@ export class InputTestDevice {
     // The driver accepts one client each time its device is enabled.
     this.setDeviceState('disable');
     this.setDeviceState('enable');
-    this.socket = connect(getSocketPath(runtimeDirectory, deviceName)).resume();
+    this.fd = connectSync(getSocketPath(runtimeDirectory, deviceName));
     this.sendMessage('version', [PROTOCOL_VERSION_1_1]);
+    this.readResponse();
   }
 
   sendMotion(valuators: Valuators): void {
@@ -55,10 +58,20 @@ export class InputTestDevice {
     this.sendMessage('touch', [touchId, TOUCH_TYPES[phase]], valuators);
   }
 
+  /** Blocks until Xorg has processed every earlier message. */
+  synchronize(): void {
+    this.sendMessage('sync', []);
+    this.readResponse();
+  }
+
   close(): void {
     // Xorg busy-loops while an enabled device has a closed socket.
     this.setDeviceState('disable');
-    this.socket.destroy();
+    closeSync(this.fd);
+  }
+
+  private readResponse(): void {
+    readSync(this.fd, Buffer.alloc(MAX_RESPONSE_BYTE_COUNT));
   }
 
   private setDeviceState(state: 'enable' | 'disable'): void {
@@ -75,7 +88,7 @@ export class InputTestDevice {
     const words = [message.length, MESSAGE_TYPES[type], ...fields];
     words.forEach((word, index) => message.writeUInt32LE(word, index * 4));
     if (valuators) writeValuators(message.subarray(valuatorsOffset), valuators);
-    this.socket.write(message);
+    writeSync(this.fd, message);
   }
 }
 

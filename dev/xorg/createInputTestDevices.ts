@@ -20,6 +20,8 @@ export function createInputTestDevices(mapping: DesktopMapping): PointerDevices 
       injectPenEvent({ action, tool, position, pressure }) {
         if (action === 'enter') mapping.refreshMapping();
         sendPenAction(devices[tool], action, { ...mapping.mapToAxes(position), pressure });
+        // Xorg reads its sockets in any order, so another device could overtake this one.
+        if (action === 'up' || action === 'leave') devices[tool].synchronize();
       },
     },
     gestures: {
@@ -32,6 +34,7 @@ export function createInputTestDevices(mapping: DesktopMapping): PointerDevices 
             pressure: 1,
           });
         });
+        if (phase === 'end') devices.touchscreen.synchronize();
       },
     },
     permissions: { listPermissions: () => [], requestPermission: () => undefined },
@@ -41,24 +44,17 @@ export function createInputTestDevices(mapping: DesktopMapping): PointerDevices 
   };
 }
 
+/** As in the libinput driver, a motion precedes each button event. */
 function sendPenAction(
   device: InputTestDevice,
   action: PenEvent['action'],
   valuators: Valuators,
 ): void {
-  switch (action) {
-    case 'enter':
-      device.sendProximity(true, valuators);
-      return device.sendMotion(valuators);
-    case 'leave':
-      return device.sendProximity(false, valuators);
-    case 'down':
-    case 'up':
-      return device.sendButton(TIP_BUTTON, action === 'down', valuators);
-    case 'rightDown':
-    case 'rightUp':
-      return device.sendButton(RIGHT_BUTTON, action === 'rightDown', valuators);
-    default:
-      return device.sendMotion(valuators);
+  if (action === 'enter' || action === 'leave') device.sendProximity(action === 'enter', valuators);
+  if (action !== 'leave') device.sendMotion(valuators);
+  if (action === 'down' || action === 'up') {
+    device.sendButton(TIP_BUTTON, action === 'down', valuators);
+  } else if (action === 'rightDown' || action === 'rightUp') {
+    device.sendButton(RIGHT_BUTTON, action === 'rightDown', valuators);
   }
 }

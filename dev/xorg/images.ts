@@ -68,9 +68,16 @@ export function findColorBounds(
   return right < 0 ? null : { x: left, y: top, width: right - left + 1, height: bottom - top + 1 };
 }
 
-/** Returns the visible part of the open document, in desktop coordinates. */
+/**
+ * Returns the visible part of the open document, in desktop coordinates. `x` and `width` are those
+ * of its top row, which excludes the layer thumbnail beside it in Krita.
+ */
 export async function findPageBounds(desktop: XorgDesktop): Promise<Rectangle | null> {
-  return findColorBounds(await captureDesktop(desktop), matchColor(PAGE_COLOR));
+  const screenshot = await captureDesktop(desktop);
+  const isPage = matchColor(PAGE_COLOR);
+  const bounds = findColorBounds(screenshot, isPage);
+  const topRow = bounds && findColorBounds(screenshot, isPage, { ...bounds, height: 1 });
+  return topRow && { ...topRow, height: bounds.height };
 }
 
 /** Waits until consecutive screenshots show the document at the same position. */

@@ -1,8 +1,6 @@
 import type { Point } from '@nibwire/protocol';
 import type { CDPSession } from '@playwright/test';
 
-const GESTURE_STEP_COUNT = 6;
-
 interface TwoFingerGesture {
   center: Point;
   /** The distance between the fingers at the start. */
@@ -10,6 +8,7 @@ interface TwoFingerGesture {
   scale?: number;
   translation?: Point;
   twistDegrees?: number;
+  stepCount?: number;
 }
 
 /** Drives a touchscreen through Chromium's input pipeline. Points are in page coordinates. */
@@ -50,10 +49,10 @@ export class Fingers {
     await this.lift();
   }
 
-  async performGesture(gesture: TwoFingerGesture) {
+  async performGesture({ stepCount = 6, ...gesture }: TwoFingerGesture) {
     await this.press(...getFingerPositions(gesture, 0));
-    for (let step = 1; step <= GESTURE_STEP_COUNT; step++) {
-      await this.moveTo(...getFingerPositions(gesture, step / GESTURE_STEP_COUNT));
+    for (let step = 1; step <= stepCount; step++) {
+      await this.moveTo(...getFingerPositions(gesture, step / stepCount));
     }
     await this.lift();
   }

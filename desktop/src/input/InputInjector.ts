@@ -1,6 +1,6 @@
 import type { GestureMessage, KeyMessage, PenMessage, Point, Rectangle } from '@nibwire/protocol';
 
-import type { Platform } from '../platform/types';
+import type { InputDevices } from '../platform/types';
 import type { PenActivity, SourceGeometry } from '../stream/types';
 import { KeyInjector } from './KeyInjector';
 import { mapToDesktop } from './mapToDesktop';
@@ -8,8 +8,6 @@ import { isInRange, PenStateMachine } from './PenStateMachine';
 import { TouchscreenGesture } from './TouchscreenGesture';
 import { TrackpadGesture } from './TrackpadGesture';
 import type { ActiveGesture } from './types';
-
-type InputDevices = Pick<Platform, 'pen' | 'gestures' | 'keyboard'>;
 
 /** Injects one session's input. The pen and a gesture exclude each other: the newer one wins. */
 export class InputInjector {

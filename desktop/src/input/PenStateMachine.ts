@@ -1,4 +1,4 @@
-import { RIGHT_CLICK_BUTTON, type PenSample, type Point } from '@nibwire/protocol';
+import { isInContact, RIGHT_CLICK_BUTTON, type PenSample, type Point } from '@nibwire/protocol';
 
 import type { PenDevice, PenEvent } from '../platform/types';
 
@@ -99,8 +99,4 @@ export class PenStateMachine {
 
 export function isInRange({ phase }: PenSample): boolean {
   return phase !== 'leave' && phase !== 'cancel';
-}
-
-function isInContact({ phase }: PenSample): boolean {
-  return phase === 'down' || phase === 'move';
 }

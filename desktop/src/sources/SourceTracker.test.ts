@@ -47,6 +47,11 @@ describe('selectSource', () => {
     expect(activeSource.source.targetId).toBe('display-1');
   });
 
+  it('throws while the OS lists no display', () => {
+    windowSystem.setDisplays([]);
+    expect(() => selectSource(null)).toThrow('listDisplays returned no display');
+  });
+
   it('streams the bounds of a window', () => {
     selectSource(WINDOW_SOURCE);
     expect(geometry).toEqual({ bounds: BOUNDS, pixelRatio: 1, sourceRevision: 1 });
@@ -175,7 +180,7 @@ describe('refreshSource', () => {
   it('keeps a screen source while the OS lists no display', () => {
     selectSource(SCREEN_SOURCE);
     windowSystem.setDisplays([]);
-    tracker.refreshSource(false);
+    expect(() => tracker.refreshSource(false)).toThrow('listDisplays returned no display');
     expect(closedSources).toEqual([]);
   });
 });

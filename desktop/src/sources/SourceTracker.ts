@@ -12,7 +12,7 @@ import { findPrimaryScreen, resolveSource } from './resolveSource';
 const UNKNOWN_SIZE: Size = { width: 1, height: 1 };
 
 /** The callbacks that one change causes are called in this order. */
-export interface SourceListener {
+interface SourceListener {
   onSourceClose(source: SourceRef): void;
   onSourceChange(activeSource: ActiveSource): void;
   /** null while the source is minimised. */
@@ -71,8 +71,8 @@ export class SourceTracker {
 
   private activatePrimaryScreen(closedSource: SourceRef | null): void {
     const screen = findPrimaryScreen(this.windowSystem);
-    // The OS lists no display while it reconfigures them; the next refresh tries again.
-    if (!screen) return;
+    // The OS lists no display while it reconfigures them; the session then tries again.
+    if (!screen) throw new Error('listDisplays returned no display');
     if (closedSource) this.listener.onSourceClose(closedSource);
     this.activateSource(screen);
   }

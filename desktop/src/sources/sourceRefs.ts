@@ -1,4 +1,4 @@
-import { MAX_SOURCE_LABEL_LENGTH, type SourceRef } from '@nibwire/protocol';
+import { MAX_SOURCE_LABEL_LENGTH, truncateText, type SourceRef } from '@nibwire/protocol';
 
 import type { DesktopWindow, Display } from '../platform/types';
 
@@ -21,5 +21,5 @@ export function createWindowRef(window: DesktopWindow): SourceRef {
 }
 
 function truncateLabel(label: string): string {
-  return [...label].slice(0, MAX_SOURCE_LABEL_LENGTH).join('');
+  return truncateText(label, MAX_SOURCE_LABEL_LENGTH);
 }

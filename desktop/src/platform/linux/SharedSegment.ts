@@ -5,7 +5,7 @@ import { createSystemError, shmat, shmctl, shmdt, shmget } from './libc';
 import type { Pointer } from './libraries';
 import type { XConnection } from './XConnection';
 import { XShmAttach, XShmCreateImage, XShmDetach, XShmGetImage } from './xExtensions';
-import { XFree, XSync } from './xlib';
+import { XFree } from './xlib';
 
 export const COLOR_DEPTH = 24;
 
@@ -46,7 +46,7 @@ export class SharedSegment {
         readOnly: 0,
       });
       XShmAttach(connection.display, this.segmentInfo);
-      XSync(connection.display, 0);
+      connection.synchronize();
     } finally {
       // The kernel frees a removed segment at its last detach, also after a crash.
       shmctl(shmid, IPC_RMID, null);

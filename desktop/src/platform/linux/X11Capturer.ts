@@ -1,11 +1,9 @@
 import type { Rectangle } from '@nibwire/protocol';
 
-import type { CapturedImage, ScreenCapturer } from '../types';
+import { BYTES_PER_PIXEL, type CapturedImage, type ScreenCapturer } from '../types';
 import { DamageWatcher } from './DamageWatcher';
 import { COLOR_DEPTH, SharedSegment } from './SharedSegment';
 import type { XConnection } from './XConnection';
-
-const BYTES_PER_PIXEL = 4;
 
 export class X11Capturer implements ScreenCapturer {
   private segment: SharedSegment | undefined;

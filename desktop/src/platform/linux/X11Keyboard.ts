@@ -54,7 +54,8 @@ export class X11Keyboard implements Keyboard {
   private processQueue(): void {
     const layout = readLayout(this.connection.display);
     while (this.queue[0] && this.tryOperation(this.queue[0], layout)) this.queue.shift();
-    this.connection.flush();
+    // The pen reaches the server through a driver, and must not overtake a key that modifies it.
+    this.connection.synchronize();
 
     clearTimeout(this.unbindTimer);
     if (this.listIdleBindings().length === 0) return;

@@ -73,6 +73,11 @@ export class XConnection {
     xlib.XFlush(this.display);
   }
 
+  /** Waits until the server has processed every request. */
+  synchronize(): void {
+    xlib.XSync(this.display, 0);
+  }
+
   close(): void {
     xlib.XCloseDisplay(this.display);
   }

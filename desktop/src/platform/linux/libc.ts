@@ -4,7 +4,7 @@ import koffi from 'koffi';
 
 import { bindFunction, type Pointer } from './libraries';
 
-const LIBC = 'libc.so.6';
+export const LIBC = 'libc.so.6';
 
 export const ioctl = bindFunction<[fd: number, request: number, argument: Buffer | bigint], number>(
   LIBC,

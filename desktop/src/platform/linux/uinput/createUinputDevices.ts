@@ -53,12 +53,12 @@ export function createUinputDevices(
 }
 
 function openDevices(devicePath: string): OpenDevices | null {
+  let pen: UinputDevice | undefined;
   try {
-    return {
-      pen: new UinputDevice(devicePath, PEN_DESCRIPTOR),
-      touchscreen: new UinputDevice(devicePath, TOUCH_DESCRIPTOR),
-    };
+    pen = new UinputDevice(devicePath, PEN_DESCRIPTOR);
+    return { pen, touchscreen: new UinputDevice(devicePath, TOUCH_DESCRIPTOR) };
   } catch (error) {
+    pen?.close();
     const { code = '' } = error as NodeJS.ErrnoException;
     if (UNAVAILABLE_ERROR_CODES.includes(code)) return null;
     throw error;
