@@ -1,6 +1,6 @@
 import type { Size } from '@nibwire/protocol';
 
-const BYTES_PER_PIXEL = 3;
+const RGB_BYTES_PER_PIXEL = 3;
 
 /** The encoders' input: red, green and blue bytes without row padding, written in order. */
 export class RgbImage implements Size {
@@ -12,7 +12,7 @@ export class RgbImage implements Size {
 
   constructor({ width, height }: Size) {
     // `appendRow` writes four bytes for each pixel, and the next pixel overwrites the fourth.
-    const bytes = Buffer.allocUnsafe(width * height * BYTES_PER_PIXEL + 1);
+    const bytes = Buffer.allocUnsafe(width * height * RGB_BYTES_PER_PIXEL + 1);
     this.width = width;
     this.height = height;
     this.pixels = bytes.subarray(0, -1);
@@ -23,8 +23,8 @@ export class RgbImage implements Size {
   appendRow(input: Int32Array, startIndex = 0): void {
     const { view, width, byteOffset } = this;
     for (let x = 0; x < width; x++) {
-      view.setInt32(byteOffset + x * BYTES_PER_PIXEL, (input[startIndex + x] ?? 0) << 8);
+      view.setInt32(byteOffset + x * RGB_BYTES_PER_PIXEL, (input[startIndex + x] ?? 0) << 8);
     }
-    this.byteOffset += width * BYTES_PER_PIXEL;
+    this.byteOffset += width * RGB_BYTES_PER_PIXEL;
   }
 }

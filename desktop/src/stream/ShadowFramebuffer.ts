@@ -1,11 +1,13 @@
-import { uniteRectangles, type Point, type Rectangle, type Size } from '@nibwire/protocol';
+import type { Point, Rectangle, Size } from '@nibwire/protocol';
 
-import type { CapturedImage } from '../platform/types';
+import { BYTES_PER_PIXEL, type CapturedImage } from '../platform/types';
 import type { PixelGrid } from './types';
 
-const BYTES_PER_PIXEL = 4;
 /** Changed rows with fewer unchanged rows between them form one rectangle. */
 const MIN_ROW_GAP = 32;
+
+/** In pixels of the captured image. `right` and `bottom` are exclusive. */
+type Edges = Record<'left' | 'top' | 'right' | 'bottom', number>;
 
 /** A copy of the captured pixels, against which each new capture is compared. */
 export class ShadowFramebuffer implements PixelGrid {
@@ -19,48 +21,65 @@ export class ShadowFramebuffer implements PixelGrid {
 
   /** Copies `image` to `origin` and returns rectangles that contain every pixel that changed. */
   updatePixels(image: CapturedImage, origin: Point): Rectangle[] {
-    const { buffer, byteOffset, length } = image.pixels;
-    const imageView = new DataView(buffer, byteOffset, length);
-    const dirtyRectangles: Rectangle[] = [];
-    for (let row = 0; row < image.height; row++) {
-      const span = this.updateRow(image, imageView, origin, row);
-      if (!span) continue;
-      const previous = dirtyRectangles.at(-1);
-      if (previous && span.y - (previous.y + previous.height) < MIN_ROW_GAP) {
-        dirtyRectangles[dirtyRectangles.length - 1] = uniteRectangles(previous, span);
-      } else {
-        dirtyRectangles.push(span);
+    const { bytes, size } = this;
+    const getOffset = (row: number, column: number): number =>
+      ((origin.y + row) * size.width + origin.x + column) * BYTES_PER_PIXEL;
+    const getImageOffset = (row: number, column: number): number =>
+      row * image.bytesPerRow + column * BYTES_PER_PIXEL;
+    const isUnchanged = (row: number, left: number, right: number): boolean =>
+      image.pixels.compare(
+        bytes,
+        getOffset(row, left),
+        getOffset(row, right),
+        getImageOffset(row, left),
+        getImageOffset(row, right),
+      ) === 0;
+
+    return findChanges(image, isUnchanged).map(({ left, top, right, bottom }) => {
+      for (let row = top; row < bottom; row++) {
+        image.pixels.copy(
+          bytes,
+          getOffset(row, left),
+          getImageOffset(row, left),
+          getImageOffset(row, right),
+        );
       }
-    }
-    return dirtyRectangles;
+      return { x: origin.x + left, y: origin.y + top, width: right - left, height: bottom - top };
+    });
   }
+}
 
-  /** Returns the span from the first to the last changed pixel, or null when none changed. */
-  private updateRow(
-    image: CapturedImage,
-    imageView: DataView,
-    origin: Point,
-    row: number,
-  ): Rectangle | null {
-    const { pixels, bytes } = this;
-    const y = origin.y + row;
-    const pixelIndex = y * this.size.width + origin.x;
-    const rowByteCount = image.width * BYTES_PER_PIXEL;
-    const start = pixelIndex * BYTES_PER_PIXEL;
-    const imageStart = row * image.bytesPerRow;
-    const imageEnd = imageStart + rowByteCount;
-    if (image.pixels.compare(bytes, start, start + rowByteCount, imageStart, imageEnd) === 0) {
-      return null;
+/** Compares only ranges of pixels, which native code does many times faster than a loop. */
+function findChanges(
+  { width, height }: Size,
+  isUnchanged: (row: number, left: number, right: number) => boolean,
+): Edges[] {
+  const changes: Edges[] = [];
+  for (let row = 0; row < height; row++) {
+    if (isUnchanged(row, 0, width)) continue;
+    let change = changes.at(-1);
+    if (!change || row - change.bottom >= MIN_ROW_GAP) {
+      change = { left: width, top: row, right: 0, bottom: row };
+      changes.push(change);
     }
-
-    const isUnchanged = (column: number): boolean =>
-      imageView.getInt32(imageStart + column * BYTES_PER_PIXEL, true) ===
-      pixels[pixelIndex + column];
-    let left = 0;
-    while (isUnchanged(left)) left++;
-    let right = image.width;
-    while (isUnchanged(right - 1)) right--;
-    image.pixels.copy(bytes, start, imageStart, imageEnd);
-    return { x: origin.x + left, y, width: right - left, height: 1 };
+    change.bottom = row + 1;
+    change.left = findLongestLength(change.left, (length) => isUnchanged(row, 0, length));
+    change.right =
+      width -
+      findLongestLength(width - change.right, (length) => isUnchanged(row, width - length, width));
   }
+  return changes;
+}
+
+/** Returns the greatest length up to `maxLength` that is unchanged, by bisection. */
+function findLongestLength(maxLength: number, isUnchanged: (length: number) => boolean): number {
+  if (maxLength === 0 || isUnchanged(maxLength)) return maxLength;
+  let unchangedLength = 0;
+  let changedLength = maxLength;
+  while (changedLength - unchangedLength > 1) {
+    const length = Math.floor((unchangedLength + changedLength) / 2);
+    if (isUnchanged(length)) unchangedLength = length;
+    else changedLength = length;
+  }
+  return unchangedLength;
 }

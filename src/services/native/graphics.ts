@@ -13,7 +13,7 @@ import type { Graphics } from '@/stream/types';
 const MIN_BACKGROUND_PIXEL_COUNT = 128 * 128;
 
 export function createNativeGraphics(): Graphics {
-  const decoderRuntime = createWorkletRuntime({ name: 'frameDecoder', enableEventLoop: false });
+  const decoderRuntime = createWorkletRuntime({ name: 'frameDecoder' });
 
   return {
     skia: Skia,
