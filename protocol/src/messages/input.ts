@@ -28,7 +28,7 @@ export type PenSample = z.infer<typeof penSampleSchema>;
 export type PenPhase = PenSample['phase'];
 export type PenTool = PenSample['tool'];
 
-export function isInContact({ phase }: PenSample): boolean {
+export function isInContact({ phase }: Pick<PenSample, 'phase'>): boolean {
   return phase === 'down' || phase === 'move';
 }
 
