@@ -14,8 +14,8 @@ const sharedOptions = {
 
 const nodeOptions = {
   ...sharedOptions,
-  // A global is slow to look up in Jest's sandbox, and the scaler reads Math for each pixel.
-  sandboxInjectedGlobals: ['Math'],
+  // A global is slow to look up in Jest's sandbox, and these are read for each pixel or message.
+  sandboxInjectedGlobals: ['Array', 'Buffer', 'Math', 'Number', 'Object', 'Promise', 'Uint8Array'],
   transform: { '\\.[jt]s$': ['@swc/jest', { jsc: { target: 'es2022' } }] },
   transformIgnorePatterns: [`node_modules/(?!${ESM_ONLY_PACKAGES.join('|')})`],
 };
@@ -26,7 +26,8 @@ module.exports = {
     {
       ...nodeOptions,
       displayName: 'node',
-      testMatch: ['<rootDir>/**/*.test.ts', '!<rootDir>/e2e/android/**'],
+      testMatch: ['<rootDir>/**/*.test.ts'],
+      testPathIgnorePatterns: ['/node_modules/', '/e2e/android/'],
     },
     {
       ...sharedOptions,
