@@ -11,7 +11,7 @@ const MAX_LOSSLESS_AREA = 384 * 384;
 /** Lowers the PNG estimate each time it rules PNG out, so that simpler content is noticed. */
 const PNG_ESTIMATE_DECAY = 0.95;
 /** Bands are encoded in parallel. */
-const BAND_HEIGHT_PX = 272;
+const BAND_HEIGHT_PX = 224;
 
 // A reduction divides a JPEG's bytes: first by lowering the quality, then by lowering the scale.
 const MAX_QUALITY = 85;

@@ -6,8 +6,8 @@ const MIN_BYTES_PER_MS = 30;
 /** Sending below the measured capacity keeps the link's queues empty. */
 const CAPACITY_FRACTION = 0.9;
 const MAX_QUEUE_DELAY_MS = 30;
-/** After a pause, this much of the rate can be used at once. */
-const BURST_MS = 10;
+/** A frame starts this long before its turn, so it is encoded while the previous one is sent. */
+const LEAD_TIME_MS = 26;
 /** The timing of a smaller message says more about jitter than about capacity. */
 const MIN_SAMPLE_BYTE_COUNT = 2_000;
 /** Each capacity sample multiplies the weight of the earlier ones by this. */
@@ -43,7 +43,7 @@ export class FlowController {
   getSendDelayMs(nowMs: number): number {
     const windowMs = this.minRoundTripMs + MAX_QUEUE_DELAY_MS;
     if (this.unacknowledgedByteCount >= this.getBytesPerMs() * windowMs) return Infinity;
-    return Math.max(this.drainedAtMs - BURST_MS - nowMs, 0);
+    return Math.max(this.drainedAtMs - LEAD_TIME_MS - nowMs, 0);
   }
 
   recordMessage(frameId: number, byteCount: number, nowMs: number): void {

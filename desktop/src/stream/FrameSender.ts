@@ -2,7 +2,8 @@ import type { FrameMessage, FrameRectangle } from '@nibwire/protocol';
 
 import { FlowController } from './FlowController';
 
-const MAX_MESSAGE_BYTE_COUNT = 48_000;
+/** Pen samples wait while the device's JavaScript thread decodes a message's base64. */
+const MAX_MESSAGE_BYTE_COUNT = 24_000;
 /** Upper bounds for the MessagePack fields, the cipher's tag and Socket.IO's framing. */
 const MESSAGE_OVERHEAD_BYTE_COUNT = 300;
 const RECTANGLE_OVERHEAD_BYTE_COUNT = 60;

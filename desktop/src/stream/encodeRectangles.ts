@@ -3,7 +3,7 @@ import type { FrameRectangle, Rectangle } from '@nibwire/protocol';
 import type { CapturedPicture } from './CapturedPicture';
 import { encodeJpeg, encodePng } from './encodeImage';
 import { MAX_IMAGE_BYTE_COUNT } from './FrameSender';
-import { splitIntoBands } from './rectangles';
+import { splitInHalf } from './rectangles';
 
 export type ImageFormat =
   { encoding: 'png' } | { encoding: 'jpeg'; scale: number; quality: number };
@@ -27,7 +27,5 @@ async function encodeRectangle(
     ? encodePng(picture.readPixels(bounds))
     : encodeJpeg(picture.readApproximatePixels(bounds, format.scale), format.quality));
   if (data.length <= MAX_IMAGE_BYTE_COUNT) return [{ ...bounds, encoding: format.encoding, data }];
-  const bandCount = Math.ceil(data.length / MAX_IMAGE_BYTE_COUNT);
-  const bands = splitIntoBands(bounds, Math.ceil(bounds.height / bandCount));
-  return encodeRectangles(picture, bands, format);
+  return encodeRectangles(picture, splitInHalf(bounds), format);
 }

@@ -45,3 +45,13 @@ export function splitIntoBands(bounds: Rectangle, bandHeight: number): Rectangle
     height: Math.min(bandHeight, bounds.height - bandIndex * bandHeight),
   }));
 }
+
+/** Cuts `bounds` across its longer side. */
+export function splitInHalf(bounds: Rectangle): Rectangle[] {
+  if (bounds.height >= bounds.width) return splitIntoBands(bounds, Math.ceil(bounds.height / 2));
+  const width = Math.ceil(bounds.width / 2);
+  return [
+    { ...bounds, width },
+    { ...bounds, x: bounds.x + width, width: bounds.width - width },
+  ];
+}
