@@ -1,7 +1,7 @@
 import { Decoder, Encoder } from '@msgpack/msgpack';
-import { utf8ToBytes } from '@noble/hashes/utils.js';
 import type { z } from 'zod';
 
+import { encodeEventName } from './encodeEventName';
 import type { HandshakeResult } from './noise/handshake';
 
 /** The payload schema of each event in one direction. */
@@ -32,13 +32,13 @@ export class SecureChannel<Outbound extends EventSchemas, Inbound extends EventS
     payload: z.output<Outbound[Event]>,
   ): Uint8Array {
     const plaintext = this.encoder.encodeSharedRef(payload);
-    return this.handshake.sendCipher.encrypt(utf8ToBytes(event), plaintext);
+    return this.handshake.sendCipher.encrypt(encodeEventName(event), plaintext);
   }
 
   decryptMessage(event: string, ciphertext: Uint8Array): ChannelMessage<Inbound> {
     const schema = Object.hasOwn(this.inboundSchemas, event) ? this.inboundSchemas[event] : null;
     if (!schema) throw new Error(`event ${JSON.stringify(event)} has no schema`);
-    const plaintext = this.handshake.receiveCipher.decrypt(utf8ToBytes(event), ciphertext);
+    const plaintext = this.handshake.receiveCipher.decrypt(encodeEventName(event), ciphertext);
     const payload = schema.parse(this.decoder.decode(plaintext));
     return { event, payload } as ChannelMessage<Inbound>;
   }

@@ -1,11 +1,13 @@
-import { concatBytes, utf8ToBytes } from '@noble/hashes/utils.js';
+import { concatBytes } from '@noble/hashes/utils.js';
 import { Decoder, Encoder, PacketType, type Packet } from 'socket.io-parser';
+
+import { encodeEventName } from './encodeEventName';
 
 class SingleFrameEncoder extends Encoder {
   override encode(packet: Packet): unknown[] {
     const [event, data] = packet.type === PacketType.EVENT ? (packet.data as unknown[]) : [];
     if (typeof event !== 'string' || !(data instanceof Uint8Array)) return super.encode(packet);
-    const name = utf8ToBytes(event);
+    const name = encodeEventName(event);
     return [concatBytes(Uint8Array.of(name.length), name, data)];
   }
 }
