@@ -1,10 +1,11 @@
 import { clamp, type FrameRectangle, type Rectangle } from '@nibwire/protocol';
 
 import type { CapturedPicture } from './CapturedPicture';
-import { encodeRectangles, type ImageFormat } from './encodeRectangles';
+import { encodeRectangles, splitOversizedRectangles, type ImageFormat } from './encodeRectangles';
 import { getMessageByteCount } from './FrameSender';
 import { getTotalArea, splitIntoBands } from './rectangles';
 
+const PNG_FORMAT: ImageFormat = { encoding: 'png' };
 /** A change up to this area is always lossless; above MAX_LOSSLESS_AREA it never is. */
 const ALWAYS_LOSSLESS_AREA = 64 * 64;
 const MAX_LOSSLESS_AREA = 384 * 384;
@@ -36,10 +37,12 @@ export class ChangeEncoder {
       isAlwaysLossless ||
       area <= Math.min(byteBudget / this.pngBytesPerPixel, MAX_LOSSLESS_AREA)
     ) {
-      const encoded = await encodeRectangles(this.picture, rectangles, { encoding: 'png' });
+      const encoded = await encodeRectangles(this.picture, rectangles, PNG_FORMAT);
       const byteCount = getMessageByteCount(encoded);
       if (!isAlwaysLossless) this.pngBytesPerPixel = byteCount / area;
-      if (isAlwaysLossless || byteCount <= byteBudget) return encoded;
+      if (isAlwaysLossless || byteCount <= byteBudget) {
+        return splitOversizedRectangles(this.picture, encoded, PNG_FORMAT);
+      }
     }
     this.pngBytesPerPixel *= PNG_ESTIMATE_DECAY;
     const bands = rectangles.flatMap((bounds) => splitIntoBands(bounds, BAND_HEIGHT_PX));
@@ -49,11 +52,14 @@ export class ChangeEncoder {
   private async encodeLossy(bands: Rectangle[], byteBudget: number): Promise<FrameRectangle[]> {
     const area = getTotalArea(bands);
     const reduction = clamp((this.jpegBytesPerPixel * area) / byteBudget, 1, MAX_REDUCTION);
-    const encoded = await encodeRectangles(this.picture, bands, getJpegFormat(reduction));
+    const format = getJpegFormat(reduction);
+    const encoded = await encodeRectangles(this.picture, bands, format);
     const byteCount = getMessageByteCount(encoded);
     this.jpegBytesPerPixel = (byteCount * reduction) / area;
     const isTooLarge = byteCount > byteBudget * MAX_BUDGET_RATIO && reduction < MAX_REDUCTION;
-    return isTooLarge ? this.encodeLossy(bands, byteBudget) : encoded;
+    return isTooLarge
+      ? this.encodeLossy(bands, byteBudget)
+      : splitOversizedRectangles(this.picture, encoded, format);
   }
 }
 

@@ -10,6 +10,8 @@ import type { RgbImage } from './RgbImage';
 const MIN_THREAD_POOL_AREA = 96 * 96;
 /** Twice as fast as the default, 6, for 5% more bytes. */
 const DEFLATE_LEVEL = 3;
+/** Most ink fits in one chunk; the default allocates 32 KB for each image. */
+const DEFLATE_CHUNK_BYTE_COUNT = 1_024;
 const PNG_COLOR_TYPE_RGB = 2;
 const PNG_FILTER_NONE = 0;
 
@@ -27,6 +29,7 @@ export async function encodePng(image: RgbImage): Promise<Uint8Array> {
     inputColorType: PNG_COLOR_TYPE_RGB,
     inputHasAlpha: false,
     filterType: PNG_FILTER_NONE,
+    deflateChunkSize: DEFLATE_CHUNK_BYTE_COUNT,
     deflateLevel: DEFLATE_LEVEL,
     deflateStrategy: constants.Z_DEFAULT_STRATEGY,
   });

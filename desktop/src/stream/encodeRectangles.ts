@@ -8,24 +8,30 @@ import { splitInHalf } from './rectangles';
 export type ImageFormat =
   { encoding: 'png' } | { encoding: 'jpeg'; scale: number; quality: number };
 
-/** Encodes in parallel. A rectangle whose image does not fit in a message is split. */
-export async function encodeRectangles(
+/** Encodes in parallel. */
+export function encodeRectangles(
   picture: CapturedPicture,
   rectangles: Rectangle[],
   format: ImageFormat,
 ): Promise<FrameRectangle[]> {
-  const results = rectangles.map((bounds) => encodeRectangle(picture, bounds, format));
-  return (await Promise.all(results)).flat();
+  const results = rectangles.map(async (bounds) => {
+    const data = await (format.encoding === 'png'
+      ? encodePng(picture.readPixels(bounds))
+      : encodeJpeg(picture.readApproximatePixels(bounds, format.scale), format.quality));
+    return { ...bounds, encoding: format.encoding, data };
+  });
+  return Promise.all(results);
 }
 
-async function encodeRectangle(
+/** Encodes each rectangle that does not fit in a message again, in smaller parts. */
+export async function splitOversizedRectangles(
   picture: CapturedPicture,
-  bounds: Rectangle,
+  rectangles: FrameRectangle[],
   format: ImageFormat,
 ): Promise<FrameRectangle[]> {
-  const data = await (format.encoding === 'png'
-    ? encodePng(picture.readPixels(bounds))
-    : encodeJpeg(picture.readApproximatePixels(bounds, format.scale), format.quality));
-  if (data.length <= MAX_IMAGE_BYTE_COUNT) return [{ ...bounds, encoding: format.encoding, data }];
-  return encodeRectangles(picture, splitInHalf(bounds), format);
+  const oversized = rectangles.filter(({ data }) => data.length > MAX_IMAGE_BYTE_COUNT);
+  if (oversized.length === 0) return rectangles;
+  const others = rectangles.filter((rectangle) => !oversized.includes(rectangle));
+  const halves = await encodeRectangles(picture, oversized.flatMap(splitInHalf), format);
+  return splitOversizedRectangles(picture, [...others, ...halves], format);
 }
