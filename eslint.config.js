@@ -68,6 +68,8 @@ module.exports = defineConfig([
       'import/no-restricted-paths': ['error', { basePath: __dirname, zones: importZones }],
     },
   },
+  // Node reads `process.env` at run time; only Metro replaces it in the source.
+  { files: ['desktop/**', 'dev/xorg/**'], rules: { 'expo/no-env-var-destructuring': 'off' } },
   {
     // Playwright requires a fixture to destructure its first parameter.
     files: ['e2e/**'],

@@ -11,7 +11,7 @@ export default defineConfig({
   timeout: 90_000,
   expect: { timeout: 15_000 },
   forbidOnly: true,
-  workers: 2,
+  workers: '75%',
   reporter: 'list',
   use: {
     viewport: SCREENSHOT_VIEWPORTS.tablet,

@@ -6,6 +6,7 @@ import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
+import { Section } from '@/components/ui/Section';
 import type { Computer } from '@/domain/computer';
 import { useConnectScreen } from '@/hooks/connect/useConnectScreen';
 import { useWindowClass } from '@/hooks/useWindowClass';
