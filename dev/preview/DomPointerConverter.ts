@@ -59,7 +59,8 @@ export class DomPointerConverter {
   private updateContact({ type, pointerId, buttons }: PointerEvent): number {
     const wasInContact = this.contactIds.delete(pointerId);
     if (type === 'pointercancel') return MotionAction.CANCEL;
-    if (type === 'pointerleave') return MotionAction.HOVER_EXIT;
+    // React derives onPointerLeave from the DOM's pointerout.
+    if (type === 'pointerout') return MotionAction.HOVER_EXIT;
     if (!(buttons & (DomButton.TIP | DomButton.ERASER))) {
       return wasInContact ? MotionAction.UP : MotionAction.HOVER_MOVE;
     }
