@@ -89,8 +89,8 @@ export class XorgDesktop {
   }
 
   private get processOptions(): { cwd: string; env: NodeJS.ProcessEnv } {
-    const { PATH, NODE_ENV } = process.env;
-    return { cwd: this.homeDirectory, env: { PATH, NODE_ENV, ...this.environment } };
+    const inherited = { PATH: process.env.PATH, NODE_ENV: process.env.NODE_ENV };
+    return { cwd: this.homeDirectory, env: { ...inherited, ...this.environment } };
   }
 
   private async startServer(resolution: Resolution): Promise<void> {

@@ -4,9 +4,9 @@ import { createLinuxPlatform } from '../../desktop/src/platform/linux';
 import { runDesktopApp } from '../../desktop/src/runDesktopApp';
 import { createInputTestDevices } from './createInputTestDevices';
 
-const { PREVIEW_ORIGIN } = process.env;
+const previewOrigin = process.env.PREVIEW_ORIGIN;
 
 void runDesktopApp({
   createPlatform: () => createLinuxPlatform(createInputTestDevices),
-  additionalOrigins: PREVIEW_ORIGIN ? [PREVIEW_ORIGIN] : [],
+  additionalOrigins: previewOrigin ? [previewOrigin] : [],
 });

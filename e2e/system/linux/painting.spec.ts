@@ -3,12 +3,9 @@ import { execFileSync } from 'node:child_process';
 import type { Point } from '@nibwire/protocol';
 
 import {
-  captureDesktop,
   decodeImage,
   findColorBounds,
   findPageBounds,
-  matchColor,
-  PAGE_COLOR,
   type RgbImage,
 } from '../../../dev/xorg/images';
 import { startKrita } from '../../../dev/xorg/startKrita';

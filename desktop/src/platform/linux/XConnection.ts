@@ -101,22 +101,22 @@ export class XConnection {
 }
 
 function openDisplay(): Pointer {
-  const { DISPLAY, WAYLAND_DISPLAY, XDG_SESSION_TYPE } = process.env;
-  if (WAYLAND_DISPLAY || XDG_SESSION_TYPE === 'wayland') {
+  if (process.env.WAYLAND_DISPLAY || process.env.XDG_SESSION_TYPE === 'wayland') {
     throw new StartupError(
       'Nibwire cannot see the screen in a Wayland session. Log out, choose an X11 (Xorg) session on the login screen, then start Nibwire again.',
     );
   }
-  if (!DISPLAY) {
+  const displayName = process.env.DISPLAY;
+  if (!displayName) {
     throw new StartupError(
       'Nibwire found no desktop, because DISPLAY is not set. Start it from a terminal on your desktop.',
     );
   }
   initializeXlib();
-  const display = xlib.XOpenDisplay(DISPLAY);
+  const display = xlib.XOpenDisplay(displayName);
   if (display) return display;
   throw new StartupError(
-    `Nibwire cannot open the display ${DISPLAY}. Start it from a terminal on your desktop, as the user who is logged in.`,
+    `Nibwire cannot open the display ${displayName}. Start it from a terminal on your desktop, as the user who is logged in.`,
   );
 }
 
