@@ -1,11 +1,7 @@
 import { defineConfig } from '@playwright/test';
 import which from 'which';
 
-const SCREENSHOT_VIEWPORTS = {
-  phone: { width: 360, height: 740 },
-  landscape: { width: 844, height: 390 },
-  tablet: { width: 1280, height: 800 },
-};
+import { VIEWPORTS } from './e2e/support/viewports';
 
 export default defineConfig({
   timeout: 90_000,
@@ -14,7 +10,7 @@ export default defineConfig({
   workers: '75%',
   reporter: 'list',
   use: {
-    viewport: SCREENSHOT_VIEWPORTS.tablet,
+    viewport: VIEWPORTS.tablet,
     hasTouch: true,
     screenshot: 'only-on-failure',
     launchOptions: {
@@ -26,7 +22,7 @@ export default defineConfig({
   projects: [
     { name: 'browser', testDir: 'e2e/browser', fullyParallel: true },
     { name: 'system', testDir: 'e2e/system', timeout: 240_000 },
-    ...Object.entries(SCREENSHOT_VIEWPORTS).map(([name, viewport]) => ({
+    ...Object.entries(VIEWPORTS).map(([name, viewport]) => ({
       name: `screenshots-${name}`,
       testDir: 'e2e/screenshots',
       fullyParallel: true,

@@ -1,7 +1,8 @@
 import { expect, test } from '../support/canvasFixtures';
 import { listReceivedKeys } from '../support/receivedInput';
+import { VIEWPORTS } from '../support/viewports';
 
-test.use({ viewport: { width: 844, height: 390 } });
+test.use({ viewport: VIEWPORTS.landscape });
 
 test.beforeEach(async ({ canvas, computer }) => {
   await canvas.open(computer);

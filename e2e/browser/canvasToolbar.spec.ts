@@ -1,6 +1,7 @@
 import { expect, test } from '../support/canvasFixtures';
 import { listStrokeStarts, listReceivedKeys } from '../support/receivedInput';
 import { createLine } from '../support/Stylus';
+import { VIEWPORTS } from '../support/viewports';
 
 test.beforeEach(({ canvas, computer }) => canvas.open(computer));
 
@@ -43,7 +44,7 @@ test('switches the source', async ({ app, canvas, computer }) => {
 });
 
 test.describe('on a phone', () => {
-  test.use({ viewport: { width: 360, height: 740 } });
+  test.use({ viewport: VIEWPORTS.phone });
 
   test('returns folded on the left edge after a restart', async ({ canvas, computer, fingers }) => {
     await canvas.getToolbarButton('Fold toolbar').tap();

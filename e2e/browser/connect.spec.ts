@@ -1,5 +1,8 @@
 import type { App } from '../support/App';
 import { expect, test } from '../support/fixtures';
+import { VIEWPORTS } from '../support/viewports';
+
+test.use({ viewport: VIEWPORTS.phone });
 
 test('shows the empty state with setup text on the first run', async ({ app, page }) => {
   await app.open();

@@ -1,6 +1,9 @@
 import type { FakeComputer } from '../../dev/fakeComputer/startFakeComputer';
 import { expect, test } from '../support/fixtures';
 import { changeProtocolVersion } from '../support/sessionFaults';
+import { VIEWPORTS } from '../support/viewports';
+
+test.use({ viewport: VIEWPORTS.phone });
 
 test.describe('with the code on screen', () => {
   let companion: FakeComputer['companion'];

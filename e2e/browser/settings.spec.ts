@@ -1,9 +1,8 @@
 import { expect, test } from '../support/settingsFixtures';
-
-const PHONE_VIEWPORT = { width: 360, height: 740 };
+import { VIEWPORTS } from '../support/viewports';
 
 test.describe('on a phone', () => {
-  test.use({ viewport: PHONE_VIEWPORT });
+  test.use({ viewport: VIEWPORTS.phone });
 
   test('keeps every changed setting after a restart', async ({ app, page, settings }) => {
     await settings.open();

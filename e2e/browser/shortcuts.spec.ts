@@ -1,6 +1,9 @@
 import type { Page } from '@playwright/test';
 
 import { expect, test } from '../support/fixtures';
+import { VIEWPORTS } from '../support/viewports';
+
+test.use({ viewport: VIEWPORTS.phone });
 
 function getShortcutRows(page: Page) {
   return page.getByRole('button', { name: /, (Tap|Hold)$/ });

@@ -1,4 +1,7 @@
 import { expect, test } from '../support/fixtures';
+import { VIEWPORTS } from '../support/viewports';
+
+test.use({ viewport: VIEWPORTS.phone });
 
 test('marks the source that is streaming', async ({ app, computer, page }) => {
   await app.pairWith(computer);

@@ -75,10 +75,7 @@ export function createMalformedMessages(
 }
 
 /** Resolves when the other end has handled `message` and closed the connection. */
-export async function deliverMalformedMessage(
-  peer: RawPeer,
-  message: MalformedMessage,
-): Promise<void> {
+async function deliverMalformedMessage(peer: RawPeer, message: MalformedMessage): Promise<void> {
   if ('payload' in message) {
     peer.sendMessage(message.event, message.payload);
   } else {
@@ -88,4 +85,23 @@ export async function deliverMalformedMessage(
     peer.sendFrame('end');
   }
   await peer.waitForClose();
+}
+
+export const HANDSHAKE_EVENTS = [
+  'pair:request',
+  'pair:response',
+  'pair:reveal',
+  'session:accept',
+  'session:start',
+];
+
+export const SOURCE = { kind: 'screen', targetId: 'display-1', label: '1' };
+
+/** Sends 2,500 messages, each on a new connection, and takes turns among `connectors`. */
+export async function deliverMessages(arbitrary, connectors) {
+  const messages = fc.sample(arbitrary, { seed: 41735, numRuns: 2_500 });
+  for (const [index, message] of messages.entries()) {
+    const openConnection = connectors[index % connectors.length];
+    await deliverMalformedMessage(await openConnection(), message);
+  }
 }
