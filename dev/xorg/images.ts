@@ -20,7 +20,7 @@ export const PAGE_COLOR = '#fffdf0';
 const PAGE_TIMEOUT_MS = 120_000;
 const STABLE_REPEAT_COUNT = 2;
 
-export function matchColor(hexColor: string): ColorPredicate {
+export function createColorPredicate(hexColor: string): ColorPredicate {
   const value = parseInt(hexColor.slice(1), 16);
   return (red, green, blue) => ((red << 16) | (green << 8) | blue) === value;
 }
@@ -74,7 +74,7 @@ export function findColorBounds(
  */
 export async function findPageBounds(desktop: XorgDesktop): Promise<Rectangle | null> {
   const screenshot = await captureDesktop(desktop);
-  const isPage = matchColor(PAGE_COLOR);
+  const isPage = createColorPredicate(PAGE_COLOR);
   const bounds = findColorBounds(screenshot, isPage);
   const topRow = bounds && findColorBounds(screenshot, isPage, { ...bounds, height: 1 });
   return topRow && { ...topRow, height: bounds.height };

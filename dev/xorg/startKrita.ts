@@ -5,7 +5,7 @@ import { PAGE_COLOR, waitForPageBounds } from './images';
 import type { DrawingApplication } from './types';
 import type { XorgDesktop } from './XorgDesktop';
 
-export const PAINTING_SIZE = { width: 1200, height: 800 };
+const PAINTING_SIZE = { width: 1200, height: 800 };
 
 /** Opens an empty painting, in a window that is smaller than the screen. */
 export async function startKrita(desktop: XorgDesktop): Promise<DrawingApplication> {

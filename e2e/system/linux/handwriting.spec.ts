@@ -1,6 +1,6 @@
 import { startXournal } from '../../../dev/xorg/startXournal';
 import { createLine } from '../../support/Stylus';
-import { expect, test as base } from './support/jobFixtures';
+import { expect, test as base } from './support/applicationFixtures';
 import { parseXournalDocument } from './support/parseXournalDocument';
 import type { StreamedApplication } from './support/StreamedApplication';
 

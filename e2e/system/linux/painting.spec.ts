@@ -10,7 +10,7 @@ import {
 } from '../../../dev/xorg/images';
 import { startKrita } from '../../../dev/xorg/startKrita';
 import { createLine } from '../../support/Stylus';
-import { expect, test as base } from './support/jobFixtures';
+import { expect, test as base } from './support/applicationFixtures';
 import type { StreamedApplication } from './support/StreamedApplication';
 
 /** From the top-left corner of Krita's window. */

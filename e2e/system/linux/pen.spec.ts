@@ -3,7 +3,7 @@ import { expect } from '@playwright/test';
 import type { Platform } from '../../../desktop/src/platform/types';
 import { test } from './support/platformFixtures';
 
-function touchPen({ pen }: Platform) {
+function injectPenDown({ pen }: Platform) {
   const pose = {
     tool: 'pen',
     position: { x: 301, y: 407 },
@@ -16,13 +16,13 @@ function touchPen({ pen }: Platform) {
 }
 
 test('the pen lands on the requested pixel', async ({ platform, eventWindow }) => {
-  touchPen(platform);
+  injectPenDown(platform);
   await expect.poll(() => eventWindow.listButtonPresses()).toEqual(['button 1 at 301,407']);
 });
 
 test('the pen follows a change of resolution', async ({ desktop, platform, eventWindow }) => {
   await desktop.runCommand('xrandr', ['--fb', '2560x1440']);
-  touchPen(platform);
+  injectPenDown(platform);
   await expect.poll(() => eventWindow.listButtonPresses()).toEqual(['button 1 at 301,407']);
 });
 
@@ -38,6 +38,6 @@ test('the pen spans the desktop after being confined to one half', async ({
     'Coordinate Transformation Matrix',
     ...matrix,
   ]);
-  touchPen(platform);
+  injectPenDown(platform);
   await expect.poll(() => eventWindow.listButtonPresses()).toEqual(['button 1 at 301,407']);
 });

@@ -6,7 +6,7 @@ import type { Point, Rectangle } from '@nibwire/protocol';
 import { startXournal } from '../../../dev/xorg/startXournal';
 import { mapToView } from '../../../src/domain/viewport';
 import { createContractPdf, DATE_FIELD, SIGNATURE_FIELD } from './support/createContractPdf';
-import { expect, test } from './support/jobFixtures';
+import { expect, test } from './support/applicationFixtures';
 import { parseXournalDocument } from './support/parseXournalDocument';
 
 /** In Xournal++'s toolbar, in desktop coordinates. */

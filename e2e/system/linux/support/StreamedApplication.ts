@@ -9,7 +9,7 @@ import {
   captureDesktop,
   decodeImage,
   findColorBounds,
-  matchColor,
+  createColorPredicate,
   PAGE_COLOR,
   type ColorPredicate,
 } from '../../../../dev/xorg/images';
@@ -71,7 +71,7 @@ export class StreamedApplication {
   }
 
   waitForColor(hexColor: string) {
-    return waitUntil(() => this.findInPicture(matchColor(hexColor)), TIMEOUT_MS);
+    return waitUntil(() => this.findInPicture(createColorPredicate(hexColor)), TIMEOUT_MS);
   }
 
   /** Taps Save on the toolbar, and resolves with the saved file once `parse` accepts it. */

@@ -6,7 +6,7 @@ import type { App } from '../../../support/App';
 import { expect, test as base } from '../../../support/canvasFixtures';
 import { StreamedApplication } from './StreamedApplication';
 
-interface JobFixtures {
+interface ApplicationFixtures {
   companion: DesktopProcess;
   /**
    * Pairs, then streams the whole screen or the window of `application`. After the test it saves
@@ -18,7 +18,7 @@ interface JobFixtures {
   ) => Promise<StreamedApplication>;
 }
 
-export const test = base.extend<JobFixtures, { desktop: XorgDesktop }>({
+export const test = base.extend<ApplicationFixtures, { desktop: XorgDesktop }>({
   // Krita starts much faster in a home directory that it has used before.
   desktop: [
     async ({}, provide) => {
