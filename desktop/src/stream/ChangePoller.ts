@@ -20,11 +20,10 @@ export class ChangePoller {
   private activeUntilMs = 0;
   private isSourceIdle = true;
 
-  /** `captureRegion` captures before it returns, so that its duration is the cost of a poll. */
   constructor(
     private readonly bounds: Rectangle,
     private readonly penTracker: PenTracker,
-    private readonly captureRegion: (region: Rectangle) => void,
+    private readonly invalidateRegion: (region: Rectangle) => void,
   ) {}
 
   /** Polls the region around the pen until the pen rests. */
@@ -47,17 +46,16 @@ export class ChangePoller {
     const region = this.penTracker.getActiveRegion();
     this.penTimer = undefined;
     if (!region) return;
-    this.captureRegion(region);
+    this.invalidateRegion(region);
     this.activatePenPolling();
   }
 
   private pollSource(): void {
-    const startMs = performance.now();
-    this.captureRegion(this.bounds);
-    this.scheduleSourcePoll(performance.now() - startMs);
+    this.scheduleSourcePoll(0);
+    this.invalidateRegion(this.bounds);
   }
 
-  private scheduleSourcePoll(pollDurationMs: number): void {
+  scheduleSourcePoll(pollDurationMs: number): void {
     this.isSourceIdle = performance.now() > this.activeUntilMs;
     clearTimeout(this.sourceTimer);
     this.sourceTimer = setTimeout(() => this.pollSource(), this.getIntervalMs(pollDurationMs));

@@ -11,7 +11,7 @@ import { getArea, getTotalArea, mergeRectangles } from './rectangles';
 import { Refiner } from './Refiner';
 
 const MAX_INK_FRACTION = 0.5;
-/** A change after a pause may be the only one, so sharpness counts for more than frame rate. */
+/** A change to a settled picture may be the only one, so sharpness matters more than frame rate. */
 const SINGLE_CHANGE_BUDGET_RATIO = 2;
 
 interface FrameProducerOptions {
@@ -120,8 +120,13 @@ export class FrameProducer {
     const isSmallCapture = penRegion && getTotalArea(this.invalidRegions) <= getArea(penRegion);
     const unsentRectangles = penRegion && !isSmallCapture ? await this.sendInk(penRegion) : [];
     if (this.isStopped) return;
-    const dirtyRectangles = this.captureRegions(this.invalidRegions.splice(0));
-    if (dirtyRectangles.length > 0 && !isSmallCapture) this.poller?.activateSourcePolling();
+    const regions = this.invalidRegions.splice(0);
+    const startMs = performance.now();
+    const dirtyRectangles = this.captureRegions(regions);
+    if (regions.length > 0 && !isSmallCapture) {
+      if (dirtyRectangles.length > 0) this.poller?.activateSourcePolling();
+      this.poller?.scheduleSourcePoll(performance.now() - startMs);
+    }
     await this.sendRectangles(mergeRectangles([...dirtyRectangles, ...unsentRectangles]));
   }
 
@@ -146,7 +151,8 @@ export class FrameProducer {
 
   private async sendRectangles(dirtyRectangles: Rectangle[]): Promise<void> {
     if (dirtyRectangles.length === 0) return;
-    const budgetRatio = this.refiner.isInMotion(performance.now()) ? 1 : SINGLE_CHANGE_BUDGET_RATIO;
+    const isSettled = this.refiner.getDueAtMs() === Infinity;
+    const budgetRatio = isSettled ? SINGLE_CHANGE_BUDGET_RATIO : 1;
     const byteBudget = this.options.sender.getFrameByteBudget() * budgetRatio;
     this.sendFrame(await this.changeEncoder.encodeChange(dirtyRectangles, byteBudget));
   }
