@@ -6,9 +6,9 @@ import { getMessageByteCount } from './FrameSender';
 import { getTotalArea, splitIntoBands } from './rectangles';
 
 const PNG_FORMAT: ImageFormat = { encoding: 'png' };
-/** A change up to this area is always lossless; above MAX_LOSSLESS_AREA it never is. */
-const ALWAYS_LOSSLESS_AREA = 64 * 64;
-const MAX_LOSSLESS_AREA = 384 * 384;
+/** A change up to this area is always lossless; above MAX_LOSSLESS_AREA_PX it never is. */
+const ALWAYS_LOSSLESS_AREA_PX = 64 * 64;
+const MAX_LOSSLESS_AREA_PX = 384 * 384;
 /** Lowers the PNG estimate each time it rules PNG out, so that simpler content is noticed. */
 const PNG_ESTIMATE_DECAY = 0.95;
 /** Bands are encoded in parallel. */
@@ -32,10 +32,10 @@ export class ChangeEncoder {
 
   async encodeChange(rectangles: Rectangle[], byteBudget: number): Promise<FrameRectangle[]> {
     const area = getTotalArea(rectangles);
-    const isAlwaysLossless = area <= ALWAYS_LOSSLESS_AREA;
+    const isAlwaysLossless = area <= ALWAYS_LOSSLESS_AREA_PX;
     if (
       isAlwaysLossless ||
-      area <= Math.min(byteBudget / this.pngBytesPerPixel, MAX_LOSSLESS_AREA)
+      area <= Math.min(byteBudget / this.pngBytesPerPixel, MAX_LOSSLESS_AREA_PX)
     ) {
       const encoded = await encodeRectangles(this.picture, rectangles, PNG_FORMAT);
       const byteCount = getMessageByteCount(encoded);

@@ -50,6 +50,17 @@ it('polls around the pen within 2 ms of a sample', () => {
   expect(polls.pen[0]).toEqual({ x: 404, y: 204, width: 192, height: 192 });
 });
 
+it('pauses for 90 ms after a 30 ms capture of the source during a stroke', () => {
+  const { poller, polls, movePen } = startPoller();
+  movePen();
+  poller.activateSourcePolling();
+
+  poller.scheduleSourcePoll(30);
+  jest.advanceTimersByTime(90);
+
+  expect(polls.source).toHaveLength(1);
+});
+
 it('stops polling around a pen that rests', () => {
   const { polls, movePen } = startPoller();
   movePen();

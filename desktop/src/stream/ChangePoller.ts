@@ -37,6 +37,13 @@ export class ChangePoller {
     if (this.isSourceIdle) this.scheduleSourcePoll(0);
   }
 
+  /** Schedules the next poll of the whole source, given how long the last one took. */
+  scheduleSourcePoll(pollDurationMs: number): void {
+    this.isSourceIdle = performance.now() > this.activeUntilMs;
+    clearTimeout(this.sourceTimer);
+    this.sourceTimer = setTimeout(() => this.pollSource(), this.getIntervalMs(pollDurationMs));
+  }
+
   stop(): void {
     clearTimeout(this.penTimer);
     clearTimeout(this.sourceTimer);
@@ -53,12 +60,6 @@ export class ChangePoller {
   private pollSource(): void {
     this.scheduleSourcePoll(0);
     this.invalidateRegion(this.bounds);
-  }
-
-  scheduleSourcePoll(pollDurationMs: number): void {
-    this.isSourceIdle = performance.now() > this.activeUntilMs;
-    clearTimeout(this.sourceTimer);
-    this.sourceTimer = setTimeout(() => this.pollSource(), this.getIntervalMs(pollDurationMs));
   }
 
   private getIntervalMs(pollDurationMs: number): number {

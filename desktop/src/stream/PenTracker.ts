@@ -3,7 +3,7 @@ import type { Rectangle } from '@nibwire/protocol';
 import type { PenActivity } from './types';
 
 /** In desktop units. Ink trails a fast pen by less than this. */
-const REGION_RADIUS = 96;
+const REGION_HALF_SIDE = 96;
 /** An application reacts to a pen sample within this time. */
 const REACTION_TIMEOUT_MS = 250;
 /** A pen that rests on the surface for this long no longer postpones refinement. */
@@ -27,10 +27,10 @@ export class PenTracker {
   getActiveRegion(): Rectangle | null {
     if (!this.activity || performance.now() > this.activeAtMs + REACTION_TIMEOUT_MS) return null;
     return {
-      x: Math.round(this.activity.position.x) - REGION_RADIUS,
-      y: Math.round(this.activity.position.y) - REGION_RADIUS,
-      width: 2 * REGION_RADIUS,
-      height: 2 * REGION_RADIUS,
+      x: Math.round(this.activity.position.x) - REGION_HALF_SIDE,
+      y: Math.round(this.activity.position.y) - REGION_HALF_SIDE,
+      width: 2 * REGION_HALF_SIDE,
+      height: 2 * REGION_HALF_SIDE,
     };
   }
 

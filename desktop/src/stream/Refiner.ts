@@ -11,8 +11,8 @@ const MOTION_TIMEOUT_MS = 70;
 /** While motion continues elsewhere, such as a video, a part is refined after this long. */
 const STATIC_PART_TIMEOUT_MS = 600;
 /** Bounds the time for which one refinement can delay a change. */
-const MAX_AREA = 512 * 512;
-const MIN_AREA = 32 * 32;
+const MAX_AREA_PX = 512 * 512;
+const MIN_AREA_PX = 32 * 32;
 /** Aims below the budget, since a rectangle that exceeds it is encoded again. */
 const BUDGET_FRACTION = 0.7;
 
@@ -21,7 +21,7 @@ export class Refiner {
   private readonly lossyCells: LossyCells;
   private oldestLossyAtMs = Infinity;
   private newestLossyAtMs = -Infinity;
-  private nextArea = MAX_AREA / 4;
+  private nextArea = MAX_AREA_PX / 4;
 
   constructor(
     private readonly picture: CapturedPicture,
@@ -60,7 +60,11 @@ export class Refiner {
 
     const data = await encodePng(this.picture.readPixels(bounds));
     const budgetRatio = data.length / Math.min(byteBudget, MAX_IMAGE_BYTE_COUNT);
-    this.nextArea = clamp((getArea(bounds) * BUDGET_FRACTION) / budgetRatio, MIN_AREA, MAX_AREA);
+    this.nextArea = clamp(
+      (getArea(bounds) * BUDGET_FRACTION) / budgetRatio,
+      MIN_AREA_PX,
+      MAX_AREA_PX,
+    );
     const isTooLarge = budgetRatio > 1;
     if (isTooLarge) this.lossyCells.addRectangle(bounds, cutoffMs);
     this.oldestLossyAtMs = this.lossyCells.getOldestSentAtMs();
