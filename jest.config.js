@@ -21,6 +21,7 @@ const nodeOptions = {
 };
 
 module.exports = {
+  maxWorkers: '100%',
   testTimeout: 30_000,
   projects: [
     {

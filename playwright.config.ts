@@ -7,7 +7,7 @@ export default defineConfig({
   timeout: 90_000,
   expect: { timeout: 15_000 },
   forbidOnly: true,
-  workers: '75%',
+  workers: '100%',
   reporter: 'list',
   use: {
     viewport: VIEWPORTS.tablet,
