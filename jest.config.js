@@ -15,7 +15,7 @@ const sharedOptions = {
 const nodeOptions = {
   ...sharedOptions,
   // A global is slow to look up in Jest's sandbox, and these are read for each pixel or message.
-  sandboxInjectedGlobals: ['Array', 'Buffer', 'Math', 'Number', 'Object', 'Promise', 'Uint8Array'],
+  sandboxInjectedGlobals: ['Array', 'Math', 'Number', 'Object', 'Promise', 'Uint8Array'],
   transform: { '\\.[jt]s$': ['@swc/jest', { jsc: { target: 'es2022' } }] },
   transformIgnorePatterns: [`node_modules/(?!${ESM_ONLY_PACKAGES.join('|')})`],
 };
