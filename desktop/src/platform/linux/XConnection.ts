@@ -101,6 +101,10 @@ export class XConnection {
 }
 
 function openDisplay(): Pointer {
+  // The offsets in this platform's structures assume 8-byte longs and pointers.
+  if (process.arch === 'arm' || process.arch === 'ia32') {
+    throw new StartupError('Nibwire needs 64-bit Linux and a 64-bit version of Node.');
+  }
   if (process.env.WAYLAND_DISPLAY || process.env.XDG_SESSION_TYPE === 'wayland') {
     throw new StartupError(
       'Nibwire cannot see the screen in a Wayland session. Log out, choose an X11 (Xorg) session on the login screen, then start Nibwire again.',
