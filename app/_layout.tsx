@@ -1,7 +1,8 @@
 import type { ErrorBoundaryProps } from 'expo-router';
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 
 import { ErrorScreen } from '@/components/shell/ErrorScreen';
+import { useSessionStore } from '@/hooks/useStores';
 
 export { RootStack as default } from '@/components/shell/RootStack';
 
@@ -9,5 +10,9 @@ export { RootStack as default } from '@/components/shell/RootStack';
 export const unstable_settings = { anchor: '(tabs)' };
 
 export function ErrorBoundary({ retry }: ErrorBoundaryProps): ReactNode {
+  const disconnect = useSessionStore((session) => session.disconnect);
+  // With a session, Retry would reopen Canvas, which may be the screen that failed.
+  useEffect(disconnect, [disconnect]);
+
   return <ErrorScreen kind="crash" onAction={() => void retry()} />;
 }

@@ -1,5 +1,6 @@
 import { loadAsync } from 'expo-font';
-import { fireEvent, renderRouter, screen } from 'expo-router/testing-library';
+import { router } from 'expo-router';
+import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
 import { View } from 'react-native';
 
 import { FullScreen } from '@/components/canvas/FullScreen';
@@ -49,6 +50,13 @@ async function setConnectingSession() {
   stores.sessionStore.setState({ state: 'connecting', computerId: computer.id });
 }
 
+function layOutCanvas() {
+  // The event bubbles to the screen's root view.
+  fireEvent(screen.UNSAFE_getByType(FullScreen), 'layout', {
+    nativeEvent: { layout: { width: 1280, height: 800 } },
+  });
+}
+
 it.each([
   ['/', 'No computers yet'],
   ['/shortcuts', 'Shortcuts'],
@@ -88,10 +96,42 @@ it('renders Canvas after its first layout', async () => {
   await setConnectingSession();
   renderRoute('/canvas');
 
-  // The event bubbles to the screen's root view.
-  fireEvent(screen.UNSAFE_getByType(FullScreen), 'layout', {
-    nativeEvent: { layout: { width: 1280, height: 800 } },
-  });
+  layOutCanvas();
 
   expect(screen.getByRole('heading', { name: 'Connecting…' })).toBeOnTheScreen();
+});
+
+it('cancels a connecting session on Back', async () => {
+  await setConnectingSession();
+  renderRoute('/canvas');
+  layOutCanvas();
+
+  act(() => router.back());
+
+  expect(stores.sessionStore.getState().state).toBe('idle');
+  expect(screen).toHavePathname('/');
+});
+
+it('returns to Canvas when the app is mounted again during a session', async () => {
+  await setConnectingSession();
+  renderRoute('/canvas');
+  layOutCanvas();
+  screen.unmount();
+
+  renderRoute('/');
+
+  expect(screen).toHavePathname('/canvas');
+});
+
+it('ends the session when Canvas fails to render', async () => {
+  jest.spyOn(console, 'error').mockImplementationOnce(() => {});
+  services.PointerView = () => {
+    throw new Error('PointerView failed');
+  };
+  await setConnectingSession();
+  renderRoute('/canvas');
+
+  layOutCanvas();
+
+  expect(stores.sessionStore.getState().state).toBe('idle');
 });

@@ -27,6 +27,11 @@ async function readApplicationAttributes() {
   return getMainApplicationOrThrow(await readAndroidManifestAsync(APP_MANIFEST_PATH)).$;
 }
 
+async function listHandledConfigChanges() {
+  const activity = getMainActivityOrThrow(await readAndroidManifestAsync(APP_MANIFEST_PATH));
+  return activity.$['android:configChanges'].split('|');
+}
+
 /** The permissions of the app and its libraries, without those that the app removes. */
 async function listMergedPermissions() {
   const libraries = [
@@ -89,9 +94,12 @@ it('keeps pair keys out of backups and device transfers', async () => {
 });
 
 it('keeps the activity through rotation and split screen', async () => {
-  const activity = getMainActivityOrThrow(await readAndroidManifestAsync(APP_MANIFEST_PATH));
-
-  expect(activity.$['android:configChanges'].split('|')).toEqual(
+  expect(await listHandledConfigChanges()).toEqual(
     expect.arrayContaining(['orientation', 'screenSize', 'screenLayout', 'smallestScreenSize']),
   );
+});
+
+// In an activity that is kept, React Native 0.86 draws resized text in its previous bounds.
+it.each(['fontScale', 'density'])('recreates the activity for a new %s', async (configChange) => {
+  expect(await listHandledConfigChanges()).not.toContain(configChange);
 });

@@ -17,6 +17,12 @@ interface Startup {
   retryStartup: () => void;
 }
 
+/**
+ * Android recreates the activity for a new font size, display size or language, which mounts the
+ * app again in the same JavaScript runtime. The stores, and with them the session, outlive that.
+ */
+let stores: Stores | null = null;
+
 /** Loads the fonts and the saved data, then hides the splash screen. */
 export function useStartup(services: DeviceServices): Startup {
   const [areFontsLoaded, fontError] = useFonts(fontAssets);
@@ -36,7 +42,8 @@ export function useStartup(services: DeviceServices): Startup {
 async function loadStores(services: DeviceServices): Promise<StartupResult> {
   await i18n.changeLanguage(getLocales()[0].languageTag);
   try {
-    return { stores: await createStores(services) };
+    stores ??= await createStores(services);
+    return { stores };
   } catch (error) {
     console.warn('opening the database failed', error);
     return { failure: error instanceof NewerDatabaseError ? 'databaseNewer' : 'databaseFailed' };

@@ -1,13 +1,14 @@
-import { useKeepAwake } from 'expo-keep-awake';
+import { deactivateKeepAwake, useKeepAwake } from 'expo-keep-awake';
 import { NavigationBar } from 'expo-navigation-bar';
 import { usePathname } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 
 import { useSessionStore } from '@/hooks/useStores';
 
 /** Canvas stays visible behind Source Pick. */
 const FULL_SCREEN_PATHS = ['/canvas', '/sources'];
+const KEEP_AWAKE_TAG = 'canvas';
 
 /** Hides the system bars while Canvas is visible, and keeps the screen on until the session ends. */
 export function FullScreen(): ReactNode {
@@ -23,6 +24,8 @@ export function FullScreen(): ReactNode {
 }
 
 function KeepAwake(): null {
-  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+  // A destroyed activity can leave the tag active, and then the new window never gets its flag.
+  useEffect(() => void deactivateKeepAwake(KEEP_AWAKE_TAG).catch(() => {}), []);
+  useKeepAwake(KEEP_AWAKE_TAG, { suppressDeactivateWarnings: true });
   return null;
 }

@@ -9,6 +9,7 @@ import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import type { Computer } from '@/domain/computer';
 import { useConnectScreen } from '@/hooks/connect/useConnectScreen';
+import { useSessionResume } from '@/hooks/connect/useSessionResume';
 import { useWindowClass } from '@/hooks/useWindowClass';
 
 import { AddressDialog } from './AddressDialog';
@@ -32,6 +33,7 @@ export function ConnectScreen(): ReactNode {
   const { savedEntries, nearbyEntries, isOffline, openComputer } = useConnectScreen();
   const [isAddingAddress, setIsAddingAddress] = useState(false);
   const [menuComputer, setMenuComputer] = useState<Computer | null>(null);
+  useSessionResume();
 
   const lastUsedComputer = savedEntries[0]?.computer;
   const hasSavedComputers = savedEntries.length > 0;
