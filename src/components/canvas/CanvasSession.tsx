@@ -1,22 +1,19 @@
 import type { Size } from '@nibwire/protocol';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { useStore } from 'zustand';
 
 import type { Computer } from '@/domain/computer';
-import { getCanvasStatus } from '@/hooks/canvas/getCanvasStatus';
 import { useCanvasDialog } from '@/hooks/canvas/useCanvasDialog';
 import { useCanvasInput } from '@/hooks/canvas/useCanvasInput';
 import { useCanvasLayout } from '@/hooks/canvas/useCanvasLayout';
 import { useViewStore } from '@/hooks/canvas/useViewStore';
-import { useSessionStore } from '@/hooks/useStores';
 
 import { CanvasContext } from './CanvasContext';
 import { DelayChip } from './DelayChip';
 import { DisconnectDialog } from './DisconnectDialog';
 import { Notices } from './Notices';
 import { QuickSettingsSheet } from './QuickSettingsSheet';
-import { StatusOverlay } from './StatusOverlay';
+import { StatusBoundary } from './StatusBoundary';
 import { StreamView } from './StreamView';
 import { TextEntryDialog } from './TextEntryDialog';
 import { Toolbar } from './toolbar/Toolbar';
@@ -32,13 +29,11 @@ export function CanvasSession({ computer, viewSize }: CanvasSessionProps): React
   const viewStore = useViewStore(viewSize, layout.fitArea);
   const input = useCanvasInput(viewStore, computer.os);
   const [dialog, setDialog] = useCanvasDialog();
-  const hasFrame = useStore(viewStore, ({ frame }) => frame !== null);
-  const status = useSessionStore((session) => getCanvasStatus(session, hasFrame));
   const { x: left, y: top, width, height } = layout.chipArea;
 
   return (
     <CanvasContext value={{ computer, layout, viewStore, input, dialog, setDialog }}>
-      <View collapsable={false} aria-hidden={status !== null} className="flex-1">
+      <StatusBoundary>
         <StreamView computerName={computer.name} viewStore={viewStore} input={input} />
         <Toolbar />
         <View pointerEvents="box-none" className="absolute" style={{ left, top, width, height }}>
@@ -48,8 +43,7 @@ export function CanvasSession({ computer, viewSize }: CanvasSessionProps): React
           </View>
           <Notices />
         </View>
-      </View>
-      {status && <StatusOverlay status={status} />}
+      </StatusBoundary>
       <QuickSettingsSheet />
       <TextEntryDialog />
       <DisconnectDialog />
