@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import { useCallback } from 'react';
 
 import type { PairingTarget } from '@/stores/pairingStore';
 
@@ -7,8 +8,11 @@ import { usePairingStore } from './useStores';
 /** Returns a function that starts pairing with `target` and shows the Pairing screen. */
 export function useOpenPairing(): (target: PairingTarget) => void {
   const beginPairing = usePairingStore((state) => state.beginPairing);
-  return (target) => {
-    beginPairing(target);
-    router.navigate('/pairing');
-  };
+  return useCallback(
+    (target) => {
+      beginPairing(target);
+      router.navigate('/pairing');
+    },
+    [beginPairing],
+  );
 }

@@ -3,8 +3,9 @@ import type { Unsubscribe } from './types';
 interface PollingOptions<Value> {
   /** The pause between one result and the next request. */
   intervalMs: number;
-  fetchValue: () => Promise<Value>;
-  onValue: (value: Value) => void;
+  /** `signal` is aborted when the polling stops. */
+  fetchValue: (signal: AbortSignal) => Promise<Value>;
+  onValue?: (value: Value) => void;
 }
 
 /** Fetches at once, then repeatedly. `onValue` is never called after the returned function. */
@@ -13,19 +14,19 @@ export function startPolling<Value>({
   fetchValue,
   onValue,
 }: PollingOptions<Value>): Unsubscribe {
-  let isStopped = false;
+  const cancellation = new AbortController();
   let timer: ReturnType<typeof setTimeout> | undefined;
 
   async function pollValue(): Promise<void> {
-    const value = await fetchValue();
-    if (isStopped) return;
+    const value = await fetchValue(cancellation.signal);
+    if (cancellation.signal.aborted) return;
     timer = setTimeout(() => void pollValue(), intervalMs);
-    onValue(value);
+    onValue?.(value);
   }
 
   void pollValue();
   return () => {
-    isStopped = true;
+    cancellation.abort();
     clearTimeout(timer);
   };
 }

@@ -17,6 +17,7 @@ type ComputerChange = Partial<
 export interface ComputerState {
   computers: Computer[];
   findComputer: (id: string | null) => Computer | undefined;
+  findComputerByHostId: (hostId: string) => Computer | undefined;
   /** Pairing again keeps the computer's name, source and toolbar position. */
   savePairing: (
     host: Pick<Computer, 'name' | 'os' | 'addresses'>,
@@ -49,8 +50,11 @@ export async function createComputerStore(
 
       findComputer: (id) => get().computers.find((computer) => computer.id === id),
 
+      findComputerByHostId: (hostId) =>
+        get().computers.find((computer) => computer.hostId === hostId),
+
       async savePairing({ name, os, addresses }, { hostId, deviceId, pairKey }) {
-        const previous = get().computers.find((computer) => computer.hostId === hostId);
+        const previous = get().findComputerByHostId(hostId);
         const computer: Computer = {
           ...(previous ?? { id: createId(), name, lastSource: null, toolbarPosition: null }),
           hostId,

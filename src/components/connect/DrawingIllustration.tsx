@@ -1,5 +1,5 @@
 import { Canvas, Group, Path, RoundedRect } from '@shopify/react-native-skia';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 
 import { useThemeColors } from '@/hooks/useThemeColors';
 
@@ -12,7 +12,11 @@ const INK_PATH =
 const PEN_PATH = 'M0 0L-4.5 -12V-58a4.5 4.5 0 0 1 9 0V-12Z';
 
 /** A stroke drawn on a tablet that also appears on a monitor. */
-export function DrawingIllustration({ width }: { width: number }): ReactNode {
+export const DrawingIllustration = memo(function DrawingIllustration({
+  width,
+}: {
+  width: number;
+}): ReactNode {
   const colors = useThemeColors();
   const scale = width / DESIGN_SIZE.width;
   return (
@@ -38,4 +42,4 @@ export function DrawingIllustration({ width }: { width: number }): ReactNode {
       </Group>
     </Canvas>
   );
-}
+});

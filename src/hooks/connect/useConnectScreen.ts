@@ -1,5 +1,5 @@
 import { router, useIsFocused } from 'expo-router';
-import { useEffect } from 'react';
+import { useCallback, useEffect } from 'react';
 
 import { sortByLastUse, type Computer } from '@/domain/computer';
 import type { DiscoveredComputer } from '@/services/types';
@@ -31,28 +31,27 @@ interface ConnectScreenModel {
 }
 
 export function useConnectScreen(): ConnectScreenModel {
-  const { computers, updateComputer } = useComputerStore((state) => state);
+  const { computers, findComputerByHostId, updateComputer } = useComputerStore((state) => state);
   const { discoveredComputers, network, isInForeground, requestDiscovery } = useDiscoveryStore(
     (state) => state,
   );
   const connect = useSessionStore((session) => session.connect);
   const openPairing = useOpenPairing();
   const isFocused = useIsFocused();
-  const getReachability = useReachability(computers, isFocused && isInForeground);
+  const getReachability = useReachability(isFocused && isInForeground);
 
   useEffect(() => (isFocused ? requestDiscovery() : undefined), [isFocused, requestDiscovery]);
 
-  function findSavedComputer({ hostId }: PairingTarget): Computer | undefined {
-    return computers.find((computer) => computer.hostId === hostId);
-  }
-
-  function openComputer(target: PairingTarget): void {
-    const computer = findSavedComputer(target);
-    if (!computer) return openPairing(target);
-    void updateComputer(computer.id, { addresses: [...target.addresses, ...computer.addresses] });
-    connect(computer);
-    router.navigate('/canvas');
-  }
+  const openComputer = useCallback(
+    (target: PairingTarget) => {
+      const computer = findComputerByHostId(target.hostId);
+      if (!computer) return openPairing(target);
+      void updateComputer(computer.id, { addresses: [...target.addresses, ...computer.addresses] });
+      connect(computer);
+      router.navigate('/canvas');
+    },
+    [connect, findComputerByHostId, openPairing, updateComputer],
+  );
 
   const savedEntries = sortByLastUse(computers).map((computer) => ({
     computer,
@@ -62,7 +61,7 @@ export function useConnectScreen(): ConnectScreenModel {
     .map((computer) => ({
       computer,
       isUsb: computer.addresses.some(({ link }) => link === 'usb'),
-      isSaved: findSavedComputer(computer) !== undefined,
+      isSaved: findComputerByHostId(computer.hostId) !== undefined,
     }))
     .filter(({ isUsb, isSaved }) => isUsb || !isSaved);
   const isOffline =

@@ -1,39 +1,38 @@
 import { useEffect, useState } from 'react';
 
-import type { Computer } from '@/domain/computer';
-import { findReachableAddress } from '@/services/findReachableAddress';
-import { startPolling } from '@/services/startPolling';
+import { formatAddress, type ComputerAddress } from '@/domain/address';
+import { sortByLastUse, type Computer } from '@/domain/computer';
+import { pollAddresses } from '@/services/pollAddresses';
 
-import { useDiscoveryStore } from '../useStores';
-
-const POLL_INTERVAL_MS = 2_000;
+import { useStores } from '../useStores';
 
 export type Reachability = 'checking' | 'online' | 'offline';
 
-/** Probes each of `computers` while `isActive`. Returns a function that reads the results. */
-export function useReachability(
-  computers: Computer[],
-  isActive: boolean,
-): (computer: Computer) => Reachability {
-  const listAddresses = useDiscoveryStore((state) => state.listAddresses);
-  const [resultsById, setResultsById] = useState<Record<string, Reachability>>({});
+/** Probes the saved computers while `isActive`. Returns a function that reads the results. */
+export function useReachability(isActive: boolean): (computer: Computer) => Reachability {
+  const { computerStore, discoveryStore } = useStores();
+  const { listAddresses } = discoveryStore.getState();
+  const [hostIdsByAddress, setHostIdsByAddress] = useState<Record<string, string | null>>({});
 
   useEffect(() => {
     if (!isActive) return;
-    const subscriptions = computers.map((computer) =>
-      startPolling({
-        intervalMs: POLL_INTERVAL_MS,
-        fetchValue: () => findReachableAddress(computer.hostId, listAddresses(computer)),
-        onValue(address) {
-          const result = address ? 'online' : 'offline';
-          setResultsById((results) =>
-            results[computer.id] === result ? results : { ...results, [computer.id]: result },
-          );
-        },
-      }),
+    function recordResult(address: ComputerAddress, hostId: string | null): void {
+      const key = formatAddress(address);
+      setHostIdsByAddress((hostIds) =>
+        hostIds[key] === hostId ? hostIds : { ...hostIds, [key]: hostId },
+      );
+    }
+    return pollAddresses(
+      () => sortByLastUse(computerStore.getState().computers).flatMap(listAddresses),
+      recordResult,
     );
-    return () => subscriptions.forEach((unsubscribe) => unsubscribe());
-  }, [computers, isActive, listAddresses]);
+  }, [computerStore, isActive, listAddresses]);
 
-  return ({ id }) => resultsById[id] ?? 'checking';
+  return (computer) => {
+    const hostIds = listAddresses(computer).map(
+      (address) => hostIdsByAddress[formatAddress(address)],
+    );
+    if (hostIds.includes(computer.hostId)) return 'online';
+    return hostIds.includes(undefined) ? 'checking' : 'offline';
+  };
 }
