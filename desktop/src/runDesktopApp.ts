@@ -10,6 +10,7 @@ import { openBrowser } from './cli/openBrowser';
 import { handleShutdown } from './cli/shutdown';
 import { findRunningInstance, removeInstanceFiles, writeInstanceFiles } from './control/instance';
 import { startControlServer } from './control/startControlServer';
+import { withStartupLock } from './control/withStartupLock';
 import { startDiscovery } from './discovery/startDiscovery';
 import type { Platform } from './platform/types';
 import { startCompanion } from './startCompanion';
@@ -35,9 +36,12 @@ export async function runDesktopApp(options: DesktopAppOptions): Promise<void> {
       console.log(HELP_TEXT);
       return;
     }
-    const runningInstance = await findRunningInstance(commandLine.configurationDirectory);
-    if (runningInstance) console.log(formatAlreadyRunningMessage(commandLine));
-    const { pageLink } = runningInstance ?? (await startInstance(options, commandLine));
+    const { configurationDirectory } = commandLine;
+    const { pageLink } = await withStartupLock(configurationDirectory, async () => {
+      const runningInstance = await findRunningInstance(configurationDirectory);
+      if (runningInstance) console.log(formatAlreadyRunningMessage(commandLine));
+      return runningInstance ?? startInstance(options, commandLine);
+    });
     if (commandLine.shouldOpenPage) await openBrowser(pageLink);
   } catch (error) {
     console.error(error instanceof StartupError ? error.message : error);

@@ -100,6 +100,20 @@ test.describe('start', () => {
 
     expect(companion.hostInfo.hostId).toBe(hostInfo.hostId);
   });
+
+  test('runs one of several instances that start together', async ({ stopAfterTest }) => {
+    const configurationDirectory = await mkdtemp(path.join(desktop.homeDirectory, 'shared-'));
+    const options = createProcessOptions({ configurationDirectory });
+
+    const instances = await Promise.all(
+      Array.from({ length: 3 }, () => stopAfterTest(spawnDesktopProcess(options))),
+    );
+
+    const readStatus = ({ readOutput }) => /Nibwire is (.*running)/.exec(readOutput())?.[1];
+    await expect
+      .poll(() => instances.map(readStatus).sort())
+      .toEqual(['already running', 'already running', 'running']);
+  });
 });
 
 test.describe('control page', () => {

@@ -3,7 +3,7 @@ import { join } from 'node:path';
 
 import { PAIR_KEY_BYTE_COUNT, type SessionCredentials } from '@nibwire/protocol';
 
-import { StartupError } from '../StartupError';
+import { createStorageError, StartupError } from '../StartupError';
 import type { PairedDeviceSummary } from '../types';
 import {
   readConfigurationFile,
@@ -71,7 +71,7 @@ export class ConfigurationStore {
     return { hostId: this.hostId, deviceId, pairKey: Buffer.from(pairKey, 'base64') };
   }
 
-  /** Reads the file again, because two instances that start at the same moment can both run. */
+  /** Reads the file again, because a second instance can start while this one is suspended. */
   private updateDevices(applyChange: (devices: PairedDevice[]) => PairedDevice[]): void {
     const savedDevices = readConfigurationFile(this.filePath)?.pairedDevices ?? this.pairedDevices;
     const pairedDevices = applyChange(savedDevices);
@@ -88,9 +88,6 @@ function loadConfiguration(filePath: string): Configuration {
     writeConfigurationFile(filePath, configuration);
     return configuration;
   } catch (error) {
-    if (error instanceof StartupError) throw error;
-    throw new StartupError(
-      `Nibwire cannot use ${filePath}. Check its permissions and the free disk space. ${String(error)}`,
-    );
+    throw error instanceof StartupError ? error : createStorageError(filePath, error);
   }
 }

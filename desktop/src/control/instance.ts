@@ -5,6 +5,7 @@ import writeFileAtomic from 'write-file-atomic';
 import { z } from 'zod';
 
 import { callControlApi, formatPageUrl } from './controlClient';
+import { isProcessRunning } from './isProcessRunning';
 import type { ControlAccess } from './types';
 
 // Both files contain the token.
@@ -42,8 +43,8 @@ export async function readInstanceFile(directory: string): Promise<z.infer<typeo
 export async function findRunningInstance(directory: string): Promise<{ pageLink: string } | null> {
   try {
     const instance = await readInstanceFile(directory);
-    // Signal 0 throws when the process has exited; its port may then belong to another program.
-    process.kill(instance.pid, 0);
+    // The port of a process that has exited may belong to another program.
+    if (!isProcessRunning(instance.pid)) return null;
     const response = await callControlApi(instance, 'page-links', {});
     return pageLinkResponseSchema.parse(await response.json());
   } catch {
