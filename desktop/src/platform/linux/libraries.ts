@@ -1,6 +1,7 @@
 import koffi, { type LibraryHandle } from 'koffi';
 
 import { StartupError } from '../../StartupError';
+import { bindLazily } from '../bindLazily';
 
 export type Pointer = bigint;
 
@@ -28,9 +29,5 @@ export function bindFunction<Arguments extends unknown[], Result = void>(
   fileName: string,
   prototype: string,
 ): (...args: Arguments) => Result {
-  let nativeFunction: ((...args: Arguments) => Result) | undefined;
-  return (...args) => {
-    nativeFunction ??= loadLibrary(fileName).func(prototype);
-    return nativeFunction(...args);
-  };
+  return bindLazily<Arguments, Result>(() => loadLibrary(fileName).func(prototype));
 }

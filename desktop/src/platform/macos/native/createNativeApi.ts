@@ -1,5 +1,6 @@
 import koffi, { type LibraryHandle, type TypeObject } from 'koffi';
 
+import { bindLazily } from '../../bindLazily';
 import { FUNCTION_SIGNATURES, VARIABLE_LIBRARIES } from './declarations';
 import type { NativeFunctions, NativeType, Reference, Signature } from './types';
 
@@ -59,11 +60,7 @@ function memoize<Key, Value>(createValue: (key: Key) => Value): (key: Key) => Va
 /** Binds at the first call, so that a function that macOS drops disables only its own feature. */
 function bindFunction(library: Library, name: string, signature: Signature): UntypedFunction {
   const [result, parameters] = signature;
-  let nativeFunction: UntypedFunction | undefined;
-  return (...values) => {
-    nativeFunction ??= library.func(name, getKoffiType(result), parameters.map(getKoffiType));
-    return nativeFunction(...values);
-  };
+  return bindLazily(() => library.func(name, getKoffiType(result), parameters.map(getKoffiType)));
 }
 
 export function createNativeApi(loadLibrary = loadSystemLibrary): NativeApi {

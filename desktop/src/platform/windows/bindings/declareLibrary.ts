@@ -1,5 +1,7 @@
 import koffi, { type LibraryHandle } from 'koffi';
 
+import { bindLazily } from '../../bindLazily';
+
 /** A C type, as koffi describes it. */
 export type NativeType = Parameters<typeof koffi.sizeof>[0];
 
@@ -16,14 +18,11 @@ export function declareLibrary(libraryPath: string): FunctionDeclarer {
     name: string,
     resultType: NativeType,
     parameterTypes: NativeType[],
-  ) => {
-    let boundFunction: ((...values: Arguments) => Result) | undefined;
-    return (...values: Arguments): Result => {
+  ) =>
+    bindLazily<Arguments, Result>(() => {
       library ??= koffi.load(libraryPath);
-      boundFunction ??= library.func('__stdcall', name, resultType, parameterTypes);
-      return boundFunction(...values);
-    };
-  };
+      return library.func('__stdcall', name, resultType, parameterTypes);
+    });
 }
 
 /** A pointer through which the function returns a value of `type`. */
