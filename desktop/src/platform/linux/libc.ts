@@ -6,10 +6,11 @@ import { bindFunction, type Pointer } from './libraries';
 
 export const LIBC = 'libc.so.6';
 
-export const ioctl = bindFunction<[fd: number, request: number, argument: Buffer | bigint], number>(
-  LIBC,
-  'int ioctl(int, ulong, void *)',
-);
+/** koffi takes each variadic argument as its C type, then its value. */
+export const ioctl = bindFunction<
+  [fd: number, request: number, argumentType: 'ulong' | 'void *', argument: Buffer | number],
+  number
+>(LIBC, 'int ioctl(int, ulong, ...)');
 export const shmget = bindFunction<[key: number, byteCount: number, flags: number], number>(
   LIBC,
   'int shmget(int, size_t, int)',

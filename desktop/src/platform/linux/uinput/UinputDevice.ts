@@ -82,8 +82,9 @@ export class UinputDevice {
   }
 
   private sendRequest(request: keyof typeof IOCTL_REQUESTS, argument: Buffer | number): void {
-    const value = typeof argument === 'number' ? BigInt(argument) : argument;
-    if (ioctl(this.fd, IOCTL_REQUESTS[request], value) < 0) throw createSystemError(request);
+    const argumentType = typeof argument === 'number' ? 'ulong' : 'void *';
+    const result = ioctl(this.fd, IOCTL_REQUESTS[request], argumentType, argument);
+    if (result < 0) throw createSystemError(request);
   }
 }
 

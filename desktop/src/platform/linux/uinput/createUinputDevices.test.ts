@@ -98,7 +98,7 @@ describe('with the device file', () => {
   it('names the devices', () => {
     const names = ioctl.mock.calls
       .filter(([, request]) => request === IOCTL_REQUESTS.UI_DEV_SETUP)
-      .map(([, , setup]) => koffi.decode(setup, STRUCTURES.uinput_setup).name);
+      .map(([, , , setup]) => koffi.decode(setup, STRUCTURES.uinput_setup).name);
     expect(names).toEqual(['Nibwire tablet', 'Nibwire touchscreen']);
   });
 
