@@ -45,7 +45,11 @@ export class SharedSegment {
         shmaddr: this.address,
         readOnly: 0,
       });
-      XShmAttach(connection.display, this.segmentInfo);
+      // A refusal by the server is not in the result; it makes XShmGetImage fail.
+      if (!XShmAttach(connection.display, this.segmentInfo)) {
+        this.close();
+        throw new Error('XShmAttach failed: the X server has no MIT-SHM extension');
+      }
       connection.synchronize();
     } finally {
       // The kernel frees a removed segment at its last detach, also after a crash.

@@ -19,7 +19,7 @@ export const XDamageCreate = bindFunction<[Pointer, number, number]>(
   'ulong XDamageCreate(void *, ulong drawable, int level)',
 );
 
-export const XShmAttach = bindFunction<[Pointer, Pointer]>(
+export const XShmAttach = bindFunction<[Pointer, Pointer], number>(
   LIBXEXT,
   'int XShmAttach(void *, void *segmentInfo)',
 );
