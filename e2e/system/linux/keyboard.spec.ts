@@ -3,6 +3,7 @@ import { expect } from '@playwright/test';
 
 import { releaseModifiers } from '../../../desktop/src/input/releaseModifiers';
 import type { Platform } from '../../../desktop/src/platform/types';
+import { EventWindow } from './support/EventWindow';
 import { test } from './support/platformFixtures';
 
 function tapKeys({ keyboard }: Platform, codes: KeyCode[]) {
@@ -76,6 +77,20 @@ for (const [layout, text] of TEXT_CASES) {
     await expect.poll(() => eventWindow.getTypedText()).toBe(text);
   });
 }
+
+test('text is typed when the XTest keyboard has its own layout', async ({ desktop, platform }) => {
+  // The `eventWindow` fixture sends a key, after which the core keyboard has the XTest keymap.
+  const eventWindow = await EventWindow.open(desktop, 'Events');
+  const deviceId = await desktop.runCommand('xinput', [
+    'list',
+    '--id-only',
+    'Virtual core XTEST keyboard',
+  ]);
+  await desktop.runCommand('setxkbmap', ['de']);
+  await desktop.runCommand('setxkbmap', ['-device', deviceId, 'us']);
+  platform.keyboard.typeText('lazy-1');
+  await expect.poll(() => eventWindow.getTypedText()).toBe('lazy-1');
+});
 
 test('text keeps its letter case while Caps Lock is on', async ({
   desktop,

@@ -2,6 +2,7 @@ import type { KeyCode } from '@nibwire/protocol';
 
 import type { Keyboard } from '../types';
 import { getKeyKeysym, getTextKeysyms, NO_SYMBOL } from './keysyms';
+import { listInputDevices } from './listInputDevices';
 import { CAPS_LOCK_MASK, readLayout, XKB_USE_CORE_KEYBOARD, type Layout } from './readLayout';
 import type { XConnection } from './XConnection';
 import { XTestFakeKeyEvent } from './xExtensions';
@@ -11,6 +12,8 @@ import { XChangeKeyboardMapping, XkbLockModifiers } from './xlib';
 // press: briefly while more text waits for a spare keycode, otherwise longer.
 const REBIND_DELAY_MS = 500;
 const UNBIND_DELAY_MS = 10_000;
+
+const XTEST_KEYBOARD_NAME = 'Virtual core XTEST keyboard';
 
 interface KeyOperation {
   action: 'press' | 'release' | 'type';
@@ -23,9 +26,12 @@ export class X11Keyboard implements Keyboard {
   private readonly queue: KeyOperation[] = [];
   private readonly pressedChords = new Map<number, number[]>();
   private readonly boundKeycodes = new Set<number>();
+  private readonly deviceId: number;
   private unbindTimer: NodeJS.Timeout | undefined;
 
-  constructor(private readonly connection: XConnection) {}
+  constructor(private readonly connection: XConnection) {
+    this.deviceId = findXTestKeyboardId(connection);
+  }
 
   pressKey(code: KeyCode): void {
     this.enqueueOperations([{ action: 'press', keysym: getKeyKeysym(code) }]);
@@ -52,7 +58,7 @@ export class X11Keyboard implements Keyboard {
   }
 
   private processQueue(): void {
-    const layout = readLayout(this.connection.display);
+    const layout = readLayout(this.connection.display, this.deviceId);
     while (this.queue[0] && this.tryOperation(this.queue[0], layout)) this.queue.shift();
     // The pen reaches the server through a driver, and must not overtake a key that modifies it.
     this.connection.synchronize();
@@ -138,4 +144,13 @@ export class X11Keyboard implements Keyboard {
     const { display } = this.connection;
     XkbLockModifiers(display, XKB_USE_CORE_KEYBOARD, CAPS_LOCK_MASK, isOn ? CAPS_LOCK_MASK : 0);
   }
+}
+
+/**
+ * Each keyboard has its own keymap, and the core keyboard copies that of the last one used. So an
+ * injected key is looked up in the XTest keyboard's, which can differ from a physical keyboard's.
+ */
+function findXTestKeyboardId({ display }: XConnection): number {
+  const device = listInputDevices(display).find(({ name }) => name === XTEST_KEYBOARD_NAME);
+  return device?.deviceid ?? XKB_USE_CORE_KEYBOARD;
 }

@@ -10,7 +10,6 @@ import * as xlib from './xlib';
 export const EVENT_BYTE_COUNT = 192;
 
 const ANY_PROPERTY_TYPE = 0;
-const SUCCESS = 0;
 
 /** In 32-bit units. */
 const MAX_PROPERTY_LENGTH = 16_384;
@@ -90,7 +89,7 @@ export class XConnection {
       this.display, window, this.getAtom(name), 0, MAX_PROPERTY_LENGTH, 0, ANY_PROPERTY_TYPE,
       [0], format, itemCount, [0], data,
     );
-    if (status !== SUCCESS || !data[0]) return new ArrayBuffer(0);
+    if (status !== xlib.SUCCESS || !data[0]) return new ArrayBuffer(0);
     // Xlib widens each 32-bit item to a 64-bit `long`.
     const bytesPerItem = expectedFormat === 32 ? 8 : 1;
     const byteCount = format[0] === expectedFormat ? itemCount[0] * bytesPerItem : 0;

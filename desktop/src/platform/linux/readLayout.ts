@@ -1,6 +1,6 @@
 import { ISO_LEVEL3_SHIFT, NAMED_KEYSYMS, NO_SYMBOL } from './keysyms';
 import type { Pointer } from './libraries';
-import { XkbFreeKeyboard, XkbGetMap, XkbGetState, XkbTranslateKeyCode } from './xlib';
+import { SUCCESS, XkbFreeKeyboard, XkbGetMap, XkbGetState, XkbTranslateKeyCode } from './xlib';
 
 export const XKB_USE_CORE_KEYBOARD = 0x100;
 export const CAPS_LOCK_MASK = 1 << 1;
@@ -31,15 +31,16 @@ export interface Layout {
   isCapsLockOn: boolean;
 }
 
-/** Reads the active layout, as it is with Caps Lock off. */
-export function readLayout(display: Pointer): Layout {
+/** Reads the active layout in the keymap of `deviceId`, as it is with Caps Lock off. */
+export function readLayout(display: Pointer, deviceId: number): Layout {
   const xkbState = Buffer.alloc(XKB_STATE.byteCount);
-  XkbGetState(display, XKB_USE_CORE_KEYBOARD, xkbState);
+  const status = XkbGetState(display, XKB_USE_CORE_KEYBOARD, xkbState);
+  if (status !== SUCCESS) throw new Error(`XkbGetState failed with status ${status}`);
   const lockedModifiers = xkbState.readUInt8(XKB_STATE.lockedModifiersOffset);
   const group = xkbState.readUInt8(XKB_STATE.groupOffset);
 
-  const keymap = XkbGetMap(display, XKB_KEY_TYPES_AND_SYMS_MASK, XKB_USE_CORE_KEYBOARD);
-  if (!keymap) throw new Error('XkbGetMap failed for the core keyboard');
+  const keymap = XkbGetMap(display, XKB_KEY_TYPES_AND_SYMS_MASK, deviceId);
+  if (!keymap) throw new Error(`XkbGetMap failed for deviceId ${deviceId}`);
   const keys = indexKeymap(
     keymap,
     (group << GROUP_BIT_OFFSET) | (lockedModifiers & ~CAPS_LOCK_MASK),

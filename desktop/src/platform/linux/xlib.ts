@@ -4,6 +4,9 @@ import { bindFunction, type Output, type Pointer } from './libraries';
 
 export const LIBX11 = 'libX11.so.6';
 
+/** The result of XGetWindowProperty and XkbGetState. Most other functions fail with 0. */
+export const SUCCESS = 0;
+
 export const XInitThreads = bindFunction<[]>(LIBX11, 'int XInitThreads()');
 export const XSetErrorHandler = bindFunction<[Pointer]>(
   LIBX11,
@@ -71,7 +74,7 @@ export const XChangeKeyboardMapping = bindFunction<[Pointer, number, number, num
   LIBX11,
   'int XChangeKeyboardMapping(void *, int keycode, int keysymsPerKeycode, ulong *keysyms, int count)',
 );
-export const XkbGetState = bindFunction<[Pointer, number, Buffer]>(
+export const XkbGetState = bindFunction<[Pointer, number, Buffer], number>(
   LIBX11,
   'int XkbGetState(void *, uint device, void *state)',
 );

@@ -10,19 +10,29 @@ export class EventWindow {
   id = '';
   private output = '';
 
-  private constructor(readonly process: ChildProcess) {
+  private constructor(
+    private readonly desktop: XorgDesktop,
+    readonly process: ChildProcess,
+  ) {
     process.stdout?.setEncoding('utf8').on('data', (text) => (this.output += text));
   }
 
   static async open(desktop: XorgDesktop, title: string) {
     const args = ['-oL', 'xev', '-name', title, '-geometry', '400x300+100+200'];
-    const window = new EventWindow(desktop.startProcess('stdbuf', args));
+    const window = new EventWindow(desktop, desktop.startProcess('stdbuf', args));
     window.id = await desktop.waitForWindow(new RegExp(title));
     await desktop.runCommand('xdotool', ['windowactivate', '--sync', window.id]);
-    // xev subscribes to keymap changes only while it handles its first key.
-    await desktop.runCommand('xdotool', ['key', 'Shift_L']);
-    await waitUntil(() => window.listEvents('KeyRelease').length);
+    await waitUntil(() => window.listEvents('FocusIn').length);
     return window;
+  }
+
+  /**
+   * At a client's first key, Xlib reads the keymap and only then subscribes to its changes. It
+   * misses a keysym that is bound between the two steps, so this sends that first key in advance.
+   */
+  async loadKeymap() {
+    await this.desktop.runCommand('xdotool', ['key', 'Shift_L']);
+    await waitUntil(() => this.listEvents('KeyRelease').length);
   }
 
   /** Returns each key press other than a modifier, such as "Ctrl+z". */

@@ -37,6 +37,8 @@ export const test = base.extend<PlatformFixtures>({
   },
 
   async eventWindow({ desktop }, provide) {
-    await provide(await EventWindow.open(desktop, 'Events'));
+    const eventWindow = await EventWindow.open(desktop, 'Events');
+    await eventWindow.loadKeymap();
+    await provide(eventWindow);
   },
 });
