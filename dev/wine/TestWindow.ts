@@ -10,7 +10,8 @@ export interface TestWindowOptions {
   /** Only test_window.exe has a version resource, whose FileDescription is "Test Paint". */
   program?: 'test_window.exe' | 'unversioned_window.exe';
   title?: string;
-  kind?: 'normal' | 'tool' | 'cloaked' | 'hidden' | 'minimized';
+  /** The application cloaks a `cloaked` window; the shell cloaks `otherDesktop` and `closedUwp`. */
+  kind?: 'normal' | 'tool' | 'hidden' | 'minimized' | 'cloaked' | 'otherDesktop' | 'closedUwp';
   bounds?: Rectangle;
   isElevated?: boolean;
 }

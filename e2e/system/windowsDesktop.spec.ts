@@ -82,9 +82,21 @@ test('restores a minimised window when it is raised', async ({ driver, openWindo
 });
 
 test('treats a window on another virtual desktop as minimised', async ({ driver, openWindow }) => {
-  const { id } = await openWindow({ kind: 'cloaked' });
+  const { id } = await openWindow({ kind: 'otherDesktop' });
 
   expect(await driver.windowSystem.findWindow(id)).toMatchObject({ isMinimized: true });
+});
+
+test('lists a window on another virtual desktop as minimised', async ({ driver, openWindow }) => {
+  await openWindow({ kind: 'otherDesktop' });
+
+  expect(await driver.windowSystem.listWindows()).toMatchObject([{ isMinimized: true }]);
+});
+
+test('omits the window that a closed UWP application leaves', async ({ driver, openWindow }) => {
+  await openWindow({ kind: 'closedUwp' });
+
+  expect(await listTitles(driver)).toEqual([]);
 });
 
 test('does not find a closed window', async ({ driver, openWindow }) => {

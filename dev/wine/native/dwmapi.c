@@ -6,7 +6,7 @@
 
 HRESULT WINAPI DwmGetWindowAttribute(HWND window, DWORD attribute, void *value, DWORD byte_count) {
   if (attribute == DWMWA_CLOAKED && byte_count == sizeof(DWORD)) {
-    *(DWORD *)value = GetPropW(window, L"cloaked") ? DWM_CLOAKED_SHELL : 0;
+    *(DWORD *)value = HandleToULong(GetPropW(window, L"cloak_flags"));
     return S_OK;
   }
   if (attribute == DWMWA_EXTENDED_FRAME_BOUNDS && byte_count == sizeof(RECT)) {

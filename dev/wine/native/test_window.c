@@ -1,10 +1,12 @@
 /*
- * Usage: test_window.exe <title> <normal|tool|cloaked|hidden|minimized> <x> <y> <width> <height>
+ * Usage: test_window.exe <title> <kind> <x> <y> <width> <height>
+ * TestWindowOptions in ../TestWindow.ts lists the kinds.
  *
  * A borderless window that prints its key messages as lines of JSON. It is orange, and blue after
  * the first key. F2 moves it by MOVE_DISTANCE_PX to the right and down.
  */
 #include <ctype.h>
+#include <dwmapi.h>
 #include <stdio.h>
 #include <stdlib.h>
 #include <windows.h>
@@ -74,16 +76,25 @@ static LRESULT CALLBACK handle_message(HWND window, UINT message, WPARAM wparam,
   }
 }
 
+static DWORD get_cloak_flags(const wchar_t *kind) {
+  if (wcscmp(kind, L"otherDesktop") == 0 || wcscmp(kind, L"closedUwp") == 0) {
+    return DWM_CLOAKED_SHELL;
+  }
+  return wcscmp(kind, L"cloaked") == 0 ? DWM_CLOAKED_APP : 0;
+}
+
 int wmain(int argument_count, wchar_t **arguments) {
   const wchar_t *kind = arguments[2];
+  const wchar_t *class_name =
+      wcscmp(kind, L"closedUwp") == 0 ? L"ApplicationFrameWindow" : L"TestWindow";
   SetThreadDpiAwarenessContext(DPI_AWARENESS_CONTEXT_PER_MONITOR_AWARE);
-  RegisterClassW(&(WNDCLASSW){.lpfnWndProc = handle_message, .lpszClassName = L"TestWindow"});
-  HWND window = CreateWindowExW(wcscmp(kind, L"tool") == 0 ? WS_EX_TOOLWINDOW : 0, L"TestWindow",
+  RegisterClassW(&(WNDCLASSW){.lpfnWndProc = handle_message, .lpszClassName = class_name});
+  HWND window = CreateWindowExW(wcscmp(kind, L"tool") == 0 ? WS_EX_TOOLWINDOW : 0, class_name,
                                 arguments[1], WS_POPUP | WS_SYSMENU | WS_MINIMIZEBOX,
                                 _wtoi(arguments[3]), _wtoi(arguments[4]), _wtoi(arguments[5]),
                                 _wtoi(arguments[6]), NULL, NULL, NULL, NULL);
   /* dwmapi.c reads this property. */
-  if (wcscmp(kind, L"cloaked") == 0) SetPropW(window, L"cloaked", window);
+  SetPropW(window, L"cloak_flags", ULongToHandle(get_cloak_flags(kind)));
   if (wcscmp(kind, L"hidden") != 0) {
     ShowWindow(window, wcscmp(kind, L"minimized") == 0 ? SW_SHOWMINIMIZED : SW_SHOW);
     SetForegroundWindow(window);

@@ -7,6 +7,7 @@ import { BOOL, POINTER, RECT, type Output, type Pointer, type Rect } from './win
 const declareUser32 = declareLibrary('user32.dll');
 const declareDwmapi = declareLibrary('dwmapi.dll');
 
+export const DWM_CLOAKED_SHELL = 2;
 export const DWMWA_EXTENDED_FRAME_BOUNDS = 9;
 export const DWMWA_CLOAKED = 14;
 export const GWL_EXSTYLE = -20;
@@ -25,6 +26,11 @@ export const EnumWindows = declareUser32<
   [onWindow: (window: Pointer) => number, data: number],
   number
 >('EnumWindows', BOOL, [WNDENUMPROC, 'intptr']);
+
+export const GetClassNameW = declareUser32<
+  [window: Pointer, className: Buffer, capacity: number],
+  number
+>('GetClassNameW', 'int32', [POINTER, POINTER, 'int32']);
 
 export const GetForegroundWindow = declareUser32<[], Pointer | null>(
   'GetForegroundWindow',

@@ -14,10 +14,12 @@ import {
   type Rect,
 } from '../bindings/windef';
 import {
+  DWM_CLOAKED_SHELL,
   DwmGetWindowAttribute,
   DWMWA_CLOAKED,
   DWMWA_EXTENDED_FRAME_BOUNDS,
   EnumWindows,
+  GetClassNameW,
   GetForegroundWindow,
   GetWindowLongW,
   GetWindowRect,
@@ -41,12 +43,15 @@ import { sendInputs } from '../input/sendInputs';
 import { getApplicationName } from './getApplicationName';
 import { getExecutablePath, isInputBlocked } from './windowProcess';
 
+const MAX_CLASS_NAME_LENGTH = 256;
 const MAX_TITLE_LENGTH = 512;
+const UWP_CLASS_NAMES = ['ApplicationFrameWindow', 'Windows.UI.Core.CoreWindow'];
 const Z_ORDER_ONLY_FLAGS = SWP_NOMOVE | SWP_NOSIZE | SWP_NOACTIVATE;
 
 export function listWindows(): DesktopWindow[] {
   return collectHandles((onWindow) => EnumWindows(onWindow, 0))
-    .filter((window) => IsWindowVisible(window) && !isToolWindow(window) && !isCloaked(window))
+    .filter((window) => IsWindowVisible(window) && !isToolWindow(window))
+    .filter((window) => getCloakFlags(window) === 0 || isOnOtherVirtualDesktop(window))
     .map(describeWindow)
     .filter(({ title, bounds }) => title !== '' && bounds.width > 0 && bounds.height > 0);
 }
@@ -81,7 +86,7 @@ function describeWindow(window: Pointer): DesktopWindow {
     title,
     applicationName: getApplicationName(getExecutablePath(window), title),
     bounds: getVisibleFrame(window),
-    isMinimized: IsIconic(window) !== 0 || isCloaked(window),
+    isMinimized: IsIconic(window) !== 0 || getCloakFlags(window) !== 0,
   };
 }
 
@@ -91,9 +96,20 @@ function isToolWindow(window: Pointer): boolean {
   return (style & WS_EX_TOOLWINDOW) !== 0 && (style & WS_EX_APPWINDOW) === 0;
 }
 
-/** Windows cloaks suspended Store applications and the windows of other virtual desktops. */
-function isCloaked(window: Pointer): boolean {
-  return Boolean(readDwmAttribute<number>(window, DWMWA_CLOAKED, koffi.types.uint32));
+/** A cloaked window is not drawn, although IsWindowVisible is true. Returns 0 for any other. */
+function getCloakFlags(window: Pointer): number {
+  return readDwmAttribute<number>(window, DWMWA_CLOAKED, koffi.types.uint32) ?? 0;
+}
+
+/**
+ * The shell also cloaks its own UWP panels and closed UWP applications, so no UWP window counts.
+ * IVirtualDesktopManager can tell them apart, but each call blocks until Explorer answers.
+ */
+function isOnOtherVirtualDesktop(window: Pointer): boolean {
+  const className = readWideString(MAX_CLASS_NAME_LENGTH, (buffer, capacity) =>
+    GetClassNameW(window, buffer, capacity),
+  );
+  return getCloakFlags(window) === DWM_CLOAKED_SHELL && !UWP_CLASS_NAMES.includes(className);
 }
 
 /** GetWindowRect includes the invisible resize borders, so it serves only when the DWM fails. */
