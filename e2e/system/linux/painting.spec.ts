@@ -57,56 +57,60 @@ function measureLines(painting: RgbImage) {
   });
 }
 
-test('an artist paints with pressure, shortcuts and a menu', async ({
+test('more pressure paints a thicker line', async ({ krita, paintLine }) => {
+  await paintLine(0, 0.2);
+  await paintLine(1, 1);
+
+  const [light, heavy] = measureLines(await krita.saveDocument(decodePainting));
+  expect(light).toBeGreaterThan(0);
+  expect(heavy / light).toBeGreaterThan(3);
+});
+
+test('Larger increases the brush size', async ({ krita, paintLine, canvas }) => {
+  await paintLine(0, 1);
+
+  for (let tapCount = 0; tapCount < 3; tapCount++) await canvas.getToolbarButton('Larger').tap();
+  await paintLine(1, 1);
+
+  const [original, enlarged] = measureLines(await krita.saveDocument(decodePainting));
+  expect(original).toBeGreaterThan(0);
+  expect(enlarged / original).toBeGreaterThan(1.1);
+});
+
+test('the pen operates a menu of the window', async ({ krita, paintLine, canvas, stylus }) => {
+  const tapInWindow = ({ x, y }: Point) =>
+    stylus.drawStroke([
+      krita.mapToView({ x: krita.sourceBounds.x + x, y: krita.sourceBounds.y + y }),
+    ]);
+  await paintLine(0, 1);
+  await paintLine(1, 1);
+  await canvas.getToolbarButton('Fold toolbar').tap();
+  await canvas.locateToolbarButton('Unfold toolbar');
+
+  await tapInWindow(EDIT_MENU);
+  const coveredRegion = { ...krita.mapPageToView(20, 20), width: 50, height: 50 };
+  await expect.poll(() => krita.findInPicture(isMenuBackground, coveredRegion)).not.toBeNull();
+  await tapInWindow(EDIT_MENU_UNDO);
+
+  await canvas.getToolbarButton('Unfold toolbar').tap();
+  const thicknesses = measureLines(await krita.saveDocument(decodePainting));
+  expect(thicknesses.map((thickness) => thickness > 0)).toEqual([true, false, false, false]);
+});
+
+test('the pen moves the painting while Pan is held', async ({
   krita,
-  paintLine,
   desktop,
   canvas,
   stylus,
   fingers,
 }) => {
-  const tapInWindow = ({ x, y }: Point) =>
-    stylus.drawStroke([
-      krita.mapToView({ x: krita.sourceBounds.x + x, y: krita.sourceBounds.y + y }),
-    ]);
+  await fingers.press(await canvas.locateToolbarButton('Pan'));
+  await stylus.drawStroke(createLine(krita.mapPageToView(400, 200), krita.mapPageToView(400, 350)));
+  await fingers.lift();
 
-  await test.step('paint a light and a heavy line', async () => {
-    await paintLine(0, 0.2);
-    await paintLine(1, 1);
-  });
-
-  await test.step('paint with a larger brush', async () => {
-    for (let tapCount = 0; tapCount < 3; tapCount++) await canvas.getToolbarButton('Larger').tap();
-    await paintLine(2, 1);
-  });
-
-  await test.step('remove a line through the Edit menu', async () => {
-    await paintLine(3, 1);
-    await canvas.getToolbarButton('Fold toolbar').tap();
-    await canvas.locateToolbarButton('Unfold toolbar');
-    await tapInWindow(EDIT_MENU);
-    const coveredRegion = { ...krita.mapPageToView(20, 20), width: 50, height: 50 };
-    await expect.poll(() => krita.findInPicture(isMenuBackground, coveredRegion)).not.toBeNull();
-    await tapInWindow(EDIT_MENU_UNDO);
-    await canvas.getToolbarButton('Unfold toolbar').tap();
-  });
-
-  await test.step('pan with the pen while Pan is held', async () => {
-    await fingers.press(await canvas.locateToolbarButton('Pan'));
-    await stylus.drawStroke(
-      createLine(krita.mapPageToView(400, 200), krita.mapPageToView(400, 350)),
-    );
-    await fingers.lift();
-    await expect
-      .poll(async () => (await findPageBounds(desktop)).y - krita.application.pageBounds.y)
-      .toBeCloseTo(150, -1);
-  });
-
-  const [light, heavy, enlarged, removed] = measureLines(await krita.saveDocument(decodePainting));
-  expect(light).toBeGreaterThan(0);
-  expect(heavy / light).toBeGreaterThan(3);
-  expect(enlarged / heavy).toBeGreaterThan(1.1);
-  expect(removed).toBe(0);
+  await expect
+    .poll(async () => (await findPageBounds(desktop)).y - krita.application.pageBounds.y)
+    .toBeCloseTo(150, -1);
 });
 
 test('Undo removes strokes and Redo restores one', async ({ krita, paintLine, canvas }) => {
@@ -117,12 +121,16 @@ test('Undo removes strokes and Redo restores one', async ({ krita, paintLine, ca
   expect(thicknesses.map((thickness) => thickness > 0)).toEqual([true, false, false, false]);
 });
 
-test('two fingers zoom and rotate the painting', async ({ krita, desktop, fingers }) => {
-  const center = krita.mapPageToView(440, 290);
+test.describe('after a pinch', () => {
+  let center;
 
-  await test.step('pinch', async () => {
+  test.beforeEach(async ({ krita, fingers }) => {
+    center = krita.mapPageToView(440, 290);
     // Krita ignores a step that changes the distance between the fingers by over 20%.
     await fingers.performGesture({ center, span: 300, scale: 0.5, stepCount: 24 });
+  });
+
+  test('the painting is smaller', async ({ krita, desktop }) => {
     await expect
       .poll(
         async () => (await findPageBounds(desktop)).height / krita.application.pageBounds.height,
@@ -130,8 +138,13 @@ test('two fingers zoom and rotate the painting', async ({ krita, desktop, finger
       .toBeLessThan(0.8);
   });
 
-  await test.step('twist clockwise, which makes the top-left corner the highest point', async () => {
+  test('a clockwise twist makes the top-left corner the highest point', async ({
+    krita,
+    desktop,
+    fingers,
+  }) => {
     await fingers.performGesture({ center, twistDegrees: 50, stepCount: 16 });
+
     await expect(async () => {
       const { x, width } = await findPageBounds(desktop);
       expect(krita.mapToView({ x: x + width, y: 0 }).x).toBeLessThan(center.x);
