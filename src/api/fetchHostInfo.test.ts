@@ -34,6 +34,14 @@ describe('fetchHostInfo', () => {
     expect(await fetchFromServer(handleRequest)).toBeNull();
   });
 
+  it('returns null when reading the body never settles, as on Android after a reset', async () => {
+    const fetchSpy = jest.spyOn(globalThis, 'fetch');
+    addCleanup(() => fetchSpy.mockRestore());
+    fetchSpy.mockResolvedValue({ json: () => new Promise(() => {}) });
+
+    expect(await fetchHostInfo(getLoopbackAddress(1))).toBeNull();
+  });
+
   it('follows no redirect', async () => {
     const requestedPaths = [];
     await fetchFromServer((request, response) => {
