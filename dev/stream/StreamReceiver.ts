@@ -9,6 +9,7 @@ import { readFramePixels } from './readFramePixels';
 
 /** Connects a frame stream straight to the app's compositor, and records what passes. */
 export class StreamReceiver {
+  /** Only those with rectangles. */
   readonly messages: FrameMessage[] = [];
   readonly errorMessages: (string | null)[] = [];
   frame: PresentedFrame | null = null;
@@ -38,7 +39,7 @@ export class StreamReceiver {
   resumeAcknowledgements(): void {
     const frameIds = this.withheldFrameIds ?? [];
     this.withheldFrameIds = null;
-    for (const frameId of frameIds) this.stream.acknowledgeMessage(frameId);
+    for (const frameId of frameIds) this.stream.acknowledgeMessage(frameId, performance.now());
   }
 
   readPixels(bounds?: Rectangle): Int32Array {
@@ -65,9 +66,9 @@ export class StreamReceiver {
   }
 
   private async handleFrameMessage(message: FrameMessage): Promise<void> {
-    this.messages.push(message);
+    if (message.rectangles.length > 0) this.messages.push(message);
     await this.compositor.handleFrameMessage(message);
     if (this.withheldFrameIds) this.withheldFrameIds.push(message.frameId);
-    else this.stream.acknowledgeMessage(message.frameId);
+    else this.stream.acknowledgeMessage(message.frameId, performance.now());
   }
 }

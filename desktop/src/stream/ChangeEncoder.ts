@@ -19,6 +19,8 @@ const MAX_QUALITY = 85;
 const MIN_QUALITY = 40;
 const QUALITY_REDUCTION = 2.2;
 const MAX_REDUCTION = 400;
+/** Simple content would fit the budget at full size, but not encode 30 times a second. */
+const MAX_JPEG_PIXEL_COUNT = 960 * 540;
 /** A frame above this multiple of its budget is encoded again. */
 const MAX_BUDGET_RATIO = 2;
 
@@ -51,8 +53,10 @@ export class ChangeEncoder {
 
   private async encodeLossy(bands: Rectangle[], byteBudget: number): Promise<FrameRectangle[]> {
     const area = getTotalArea(bands);
-    const reduction = clamp((this.jpegBytesPerPixel * area) / byteBudget, 1, MAX_REDUCTION);
-    const format = getJpegFormat(reduction);
+    const minAreaReduction = Math.max(area / MAX_JPEG_PIXEL_COUNT, 1);
+    const budgetRatio = (this.jpegBytesPerPixel * area) / byteBudget;
+    const reduction = clamp(budgetRatio, minAreaReduction, MAX_REDUCTION);
+    const format = getJpegFormat(reduction, minAreaReduction);
     const encoded = await encodeRectangles(this.picture, bands, format);
     const byteCount = getMessageByteCount(encoded);
     this.jpegBytesPerPixel = (byteCount * reduction) / area;
@@ -63,11 +67,12 @@ export class ChangeEncoder {
   }
 }
 
-function getJpegFormat(reduction: number): ImageFormat {
-  const qualityLoss = Math.min((reduction - 1) / (QUALITY_REDUCTION - 1), 1);
+function getJpegFormat(reduction: number, minAreaReduction: number): ImageFormat {
+  const areaReduction = Math.max(reduction / QUALITY_REDUCTION, minAreaReduction);
+  const qualityLoss = (reduction / areaReduction - 1) / (QUALITY_REDUCTION - 1);
   return {
     encoding: 'jpeg',
     quality: Math.round(MAX_QUALITY - (MAX_QUALITY - MIN_QUALITY) * qualityLoss),
-    scale: Math.min(Math.sqrt(QUALITY_REDUCTION / reduction), 1),
+    scale: Math.sqrt(1 / areaReduction),
   };
 }

@@ -1,26 +1,31 @@
 import { FlowController } from './FlowController';
 
-/** Sends one small message, then frames of 25 ms at the paced rate. Reports on seconds 3 to 6. */
+const EMPTY_MESSAGE_BYTE_COUNT = 300;
+
+/** Sends frames of 25 ms at the paced rate, each after an empty message. Reports on seconds 3 to 6. */
 function simulateLink({ getCapacity, roundTripMs, getJitterMs = () => 0 }) {
   const controller = new FlowController();
-  const acknowledgementTimesMs = [];
+  const acknowledgements = [];
+  let frameId = 0;
   let linkFreeAtMs = 0;
   let sentByteCount = 0;
   let maxQueueDelayMs = 0;
   for (let nowMs = 0; nowMs < 6_000; nowMs++) {
-    while (acknowledgementTimesMs[0] <= nowMs) {
-      acknowledgementTimesMs.shift();
-      controller.recordAcknowledgement(0, nowMs);
+    while (acknowledgements[0]?.dueAtMs <= nowMs) {
+      controller.recordAcknowledgement(acknowledgements.shift().frameId, nowMs);
     }
     if (controller.getSendDelayMs(nowMs) > 0) continue;
-    const byteCount = nowMs === 0 ? 300 : controller.getBytesPerMs() * 25;
-    controller.recordMessage(0, byteCount, nowMs);
+    const frameByteCount = controller.getBytesPerMs() * 25;
     if (nowMs >= 3_000) {
-      sentByteCount += byteCount;
+      sentByteCount += frameByteCount;
       maxQueueDelayMs = Math.max(maxQueueDelayMs, linkFreeAtMs - nowMs);
     }
-    linkFreeAtMs = Math.max(linkFreeAtMs, nowMs) + byteCount / getCapacity(nowMs);
-    acknowledgementTimesMs.push(linkFreeAtMs + roundTripMs + getJitterMs(nowMs));
+    for (const byteCount of [EMPTY_MESSAGE_BYTE_COUNT, frameByteCount]) {
+      controller.recordMessage(frameId, byteCount, nowMs);
+      linkFreeAtMs = Math.max(linkFreeAtMs, nowMs) + byteCount / getCapacity(nowMs);
+      acknowledgements.push({ frameId, dueAtMs: linkFreeAtMs + roundTripMs + getJitterMs(nowMs) });
+    }
+    frameId++;
   }
   return { bytesPerMs: sentByteCount / 3_000, maxQueueDelayMs };
 }
@@ -62,6 +67,18 @@ it('keeps its full rate on a fast link with up to 20 ms of jitter', () => {
   };
 
   expect(simulateLink(link).bytesPerMs).toBeGreaterThan(1_800);
+});
+
+it('reaches its full rate on a fast link with a 150 ms round trip', () => {
+  const link = { getCapacity: () => 10_000, roundTripMs: 150 };
+
+  expect(simulateLink(link).bytesPerMs).toBeGreaterThan(1_800);
+});
+
+it('keeps the queue short when a busy device acknowledges the first messages late', () => {
+  const link = { ...SLOW_LINK, getJitterMs: (nowMs) => (nowMs < 500 ? 50 : 0) };
+
+  expect(simulateLink(link).maxQueueDelayMs).toBeLessThan(30);
 });
 
 it('waits for an acknowledgement when a window of bytes is unacknowledged', () => {

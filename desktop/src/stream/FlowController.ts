@@ -8,10 +8,8 @@ const CAPACITY_FRACTION = 0.9;
 const MAX_QUEUE_DELAY_MS = 30;
 /** A frame starts this long before its turn, so it is encoded while the previous one is sent. */
 const LEAD_TIME_MS = 26;
-/** The timing of a smaller message says more about jitter than about capacity. */
-const MIN_SAMPLE_BYTE_COUNT = 2_000;
 /** Each capacity sample multiplies the weight of the earlier ones by this. */
-const SAMPLE_DECAY = 0.7;
+const SAMPLE_DECAY = 0.85;
 const ROUND_TRIP_SAMPLE_COUNT = 256;
 
 interface SentMessage {
@@ -25,9 +23,8 @@ export class FlowController {
   private readonly unacknowledgedMessages: SentMessage[] = [];
   private unacknowledgedByteCount = 0;
   private readonly roundTripsMs: number[] = [];
-  /** 0 until a small message is acknowledged, which underestimates the capacity until then. */
   private minRoundTripMs = 0;
-  private lastAcknowledgedAtMs = 0;
+  private lastAcknowledgement: { frameId: number; receivedAtMs: number } | null = null;
   private sampledByteCount = 0;
   private sampledDurationMs = 0;
   /** When everything sent so far has left at the paced rate. */
@@ -59,9 +56,14 @@ export class FlowController {
     this.unacknowledgedMessages.shift();
     this.unacknowledgedByteCount -= message.byteCount;
 
-    if (message.byteCount < MIN_SAMPLE_BYTE_COUNT) this.recordRoundTrip(nowMs - message.sentAtMs);
-    else this.recordCapacity(message, nowMs);
-    this.lastAcknowledgedAtMs = nowMs;
+    // A frame's messages leave together, so the interval between two of their acknowledgements is
+    // what the link and the device took for the later one, whatever the round trip.
+    if (this.lastAcknowledgement?.frameId === frameId) {
+      this.recordCapacity(message.byteCount, nowMs - this.lastAcknowledgement.receivedAtMs);
+    } else {
+      this.recordRoundTrip(nowMs - message.sentAtMs);
+    }
+    this.lastAcknowledgement = { frameId, receivedAtMs: nowMs };
   }
 
   private recordRoundTrip(roundTripMs: number): void {
@@ -70,13 +72,8 @@ export class FlowController {
     this.minRoundTripMs = Math.min(...this.roundTripsMs);
   }
 
-  private recordCapacity({ sentAtMs, byteCount }: SentMessage, nowMs: number): void {
-    // A large message includes its own transmission, so it may lower the minimum but not raise it.
-    if (nowMs - sentAtMs < this.minRoundTripMs) this.recordRoundTrip(nowMs - sentAtMs);
-    // An empty message would have been acknowledged at this time.
-    const earliestMs = Math.max(sentAtMs + this.minRoundTripMs, this.lastAcknowledgedAtMs);
+  private recordCapacity(byteCount: number, durationMs: number): void {
     this.sampledByteCount = this.sampledByteCount * SAMPLE_DECAY + byteCount;
-    this.sampledDurationMs =
-      this.sampledDurationMs * SAMPLE_DECAY + Math.max(nowMs - earliestMs, 0);
+    this.sampledDurationMs = this.sampledDurationMs * SAMPLE_DECAY + durationMs;
   }
 }

@@ -11,8 +11,6 @@ import { getArea, getTotalArea, mergeRectangles } from './rectangles';
 import { Refiner } from './Refiner';
 
 const MAX_INK_FRACTION = 0.5;
-/** A change to a settled picture may be the only one, so sharpness matters more than frame rate. */
-const SINGLE_CHANGE_BUDGET_RATIO = 2;
 
 interface FrameProducerOptions {
   capturer: ScreenCapturer;
@@ -151,15 +149,13 @@ export class FrameProducer {
 
   private async sendRectangles(dirtyRectangles: Rectangle[]): Promise<void> {
     if (dirtyRectangles.length === 0) return;
-    const isSettled = this.refiner.getDueAtMs() === Infinity;
-    const budgetRatio = isSettled ? SINGLE_CHANGE_BUDGET_RATIO : 1;
-    const byteBudget = this.options.sender.getFrameByteBudget() * budgetRatio;
+    const byteBudget = this.options.sender.getFrameByteBudget();
     this.sendFrame(await this.changeEncoder.encodeChange(dirtyRectangles, byteBudget));
   }
 
   private async sendRefinement(): Promise<void> {
     const byteBudget = this.options.sender.getFrameByteBudget();
-    this.sendFrame(await this.refiner.encodeNextPart(byteBudget, performance.now()));
+    this.sendFrame(await this.refiner.encodeNextParts(byteBudget, performance.now()));
   }
 
   private sendFrame(rectangles: FrameRectangle[]): void {

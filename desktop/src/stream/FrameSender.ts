@@ -3,7 +3,7 @@ import type { FrameMessage, FrameRectangle } from '@nibwire/protocol';
 import { FlowController } from './FlowController';
 
 /** Pen samples wait while the device's JavaScript thread decodes a message's base64. */
-const MAX_MESSAGE_BYTE_COUNT = 24_000;
+const MAX_MESSAGE_BYTE_COUNT = 16_000;
 /** Upper bounds for the MessagePack fields, the cipher's tag and Socket.IO's framing. */
 const MESSAGE_OVERHEAD_BYTE_COUNT = 300;
 const RECTANGLE_OVERHEAD_BYTE_COUNT = 60;
@@ -15,6 +15,8 @@ export const MAX_IMAGE_BYTE_COUNT =
 /** A frame of this duration at the link's rate leaves a margin above 30 frames a second. */
 const FRAME_DURATION_MS = 26;
 const MIN_FRAME_BYTE_COUNT = 8_000;
+/** The timing of a smaller frame says more about jitter than about capacity. */
+const MIN_TIMED_FRAME_BYTE_COUNT = 4_000;
 
 type Frame = Omit<FrameMessage, 'frameId' | 'isLast'>;
 
@@ -33,21 +35,20 @@ export class FrameSender {
     return this.flowController.getSendDelayMs(performance.now());
   }
 
-  sendFrame(frame: Frame): void {
+  sendFrame({ rectangles, ...frame }: Frame): void {
     const frameId = this.nextFrameId++;
-    const groups = groupIntoMessages(frame.rectangles);
-    for (const rectangles of groups) {
-      this.flowController.recordMessage(
-        frameId,
-        getMessageByteCount(rectangles),
-        performance.now(),
-      );
-      this.onFrameMessage({ ...frame, frameId, rectangles, isLast: rectangles === groups.at(-1) });
+    const groups = groupIntoMessages(rectangles);
+    // The acknowledgement of an empty message marks when the frame began to arrive.
+    if (getMessageByteCount(rectangles) >= MIN_TIMED_FRAME_BYTE_COUNT) groups.unshift([]);
+    for (const group of groups) {
+      const isLast = group === groups.at(-1);
+      this.flowController.recordMessage(frameId, getMessageByteCount(group), performance.now());
+      this.onFrameMessage({ frameId, isLast, rectangles: group, ...frame });
     }
   }
 
-  acknowledgeMessage(frameId: number): void {
-    this.flowController.recordAcknowledgement(frameId, performance.now());
+  acknowledgeMessage(frameId: number, receivedAtMs: number): void {
+    this.flowController.recordAcknowledgement(frameId, receivedAtMs);
   }
 }
 

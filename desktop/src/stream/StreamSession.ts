@@ -49,8 +49,8 @@ export class StreamSession {
     this.producer?.handleInput();
   }
 
-  acknowledgeMessage(frameId: number): void {
-    this.sender.acknowledgeMessage(frameId);
+  acknowledgeMessage(frameId: number, receivedAtMs: number): void {
+    this.sender.acknowledgeMessage(frameId, receivedAtMs);
     this.producer?.resume();
   }
 

@@ -77,14 +77,14 @@ describe('changes', () => {
     expect((await waitForMessage()).rectangles[0].encoding).toBe('jpeg');
   });
 
-  it('keeps every message under 24 KB, even of noise', async () => {
+  it('keeps every message under 16 KB, even of noise', async () => {
     await startStream({ size: LARGE_SIZE });
 
     screen.drawPattern(createNoisePattern(1));
     await receiver.waitForPixels(screen.readPixels());
 
     const byteCounts = receiver.messages.map((message) => encode(message).length);
-    expect(Math.max(...byteCounts)).toBeLessThan(24_000);
+    expect(Math.max(...byteCounts)).toBeLessThan(16_000);
   });
 
   it('sends a full frame for a viewport that is set again', async () => {

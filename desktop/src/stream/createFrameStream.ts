@@ -21,7 +21,8 @@ export function createFrameStream(createCapturer: () => ScreenCapturer): FrameSt
     setViewport: (viewport) => session?.setViewport(viewport),
     setPenActivity: (activity) => session?.setPenActivity(activity),
     notifyInput: () => session?.notifyInput(),
-    acknowledgeMessage: (frameId) => session?.acknowledgeMessage(frameId),
+    acknowledgeMessage: (frameId, receivedAtMs) =>
+      session?.acknowledgeMessage(frameId, receivedAtMs),
     close: () => Promise.resolve(endSession()),
   };
 }

@@ -79,11 +79,12 @@ class WorkerFrameStream implements FrameStream {
     this.postCommand({ type: 'notifyInput' });
   }
 
-  acknowledgeMessage(frameId: number): void {
+  acknowledgeMessage(frameId: number, receivedAtMs: number): void {
     if (!this.session?.unacknowledgedCount) return;
     this.session.unacknowledgedCount--;
+    const receivedAtEpochMs = performance.timeOrigin + receivedAtMs;
     if (this.session.obsoleteAcknowledgementCount > 0) this.session.obsoleteAcknowledgementCount--;
-    else this.postCommand({ type: 'acknowledgeMessage', frameId });
+    else this.postCommand({ type: 'acknowledgeMessage', frameId, receivedAtEpochMs });
   }
 
   /** The worker exits by itself: terminating it during an encoding can abort the process. */

@@ -18,7 +18,8 @@ export function encodeRectangles(
     const data = await (format.encoding === 'png'
       ? encodePng(picture.readPixels(bounds))
       : encodeJpeg(picture.readApproximatePixels(bounds, format.scale), format.quality));
-    return { ...bounds, encoding: format.encoding, data };
+    const { x, y, width, height } = bounds;
+    return { x, y, width, height, encoding: format.encoding, data };
   });
   return Promise.all(results);
 }

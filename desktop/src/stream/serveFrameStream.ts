@@ -29,8 +29,10 @@ export function serveFrameStream(stream: FrameStream): void {
         return stream.setPenActivity(command.activity);
       case 'notifyInput':
         return stream.notifyInput();
-      case 'acknowledgeMessage':
-        return stream.acknowledgeMessage(command.frameId);
+      case 'acknowledgeMessage': {
+        const receivedAtMs = command.receivedAtEpochMs - performance.timeOrigin;
+        return stream.acknowledgeMessage(command.frameId, receivedAtMs);
+      }
       case 'close':
         stream.endSession();
         return port.close();

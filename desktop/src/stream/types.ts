@@ -41,7 +41,7 @@ export interface FrameStream {
   setPenActivity(activity: PenActivity): void;
   /** A key, text or gesture was injected, so any part of the source may change soon. */
   notifyInput(): void;
-  /** Acknowledges the oldest unacknowledged message. */
-  acknowledgeMessage(frameId: number): void;
+  /** Acknowledges the oldest unacknowledged message. `receivedAtMs` is from `performance.now`. */
+  acknowledgeMessage(frameId: number, receivedAtMs: number): void;
   close(): Promise<void>;
 }

@@ -81,7 +81,7 @@ export class Session {
     const { frameStream, platform, runGuarded } = this.context;
     switch (message.event) {
       case 'frame:ack':
-        return frameStream.acknowledgeMessage(message.payload.frameId);
+        return frameStream.acknowledgeMessage(message.payload.frameId, performance.now());
       case 'viewport:set':
         return frameStream.setViewport(message.payload);
       case 'ping':
