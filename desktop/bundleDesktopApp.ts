@@ -38,6 +38,10 @@ export async function bundleDesktopApp({
     platform: 'node',
     format: 'cjs',
     target: 'node20',
+    // V8 keeps the source in memory, at two bytes a character when a comment is not Latin-1.
+    minifyWhitespace: true,
+    legalComments: 'linked',
+    lineLimit: 200,
     external: [...NATIVE_PACKAGES],
     // The `open` package reads import.meta.url, which CommonJS lacks.
     define: { 'import.meta.url': 'importMetaUrl' },

@@ -19,7 +19,7 @@ export function createInputTestDevices(mapping: DesktopMapping): PointerDevices 
     pen: {
       injectPenEvent({ action, tool, position, pressure }) {
         if (action === 'enter') mapping.refreshMapping();
-        sendPenAction(devices[tool], action, { ...mapping.mapToAxes(position), pressure });
+        sendPenAction(devices[tool], action, { pressure, ...mapping.mapToAxes(position) });
         // Xorg reads its sockets in any order, so another device could overtake this one.
         if (action === 'up' || action === 'leave') devices[tool].synchronize();
       },

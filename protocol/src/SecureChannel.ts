@@ -1,5 +1,5 @@
 import { Decoder, Encoder } from '@msgpack/msgpack';
-import type { z } from 'zod';
+import type * as z from 'zod';
 
 import { encodeEventName } from './encodeEventName';
 import type { HandshakeResult } from './noise/handshake';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 
 /** `Alt` is Option on macOS. `Meta` is Win, Command or Super. */
 export const MODIFIER_KEYS = ['Control', 'Alt', 'Shift', 'Meta'] as const;

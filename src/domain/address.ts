@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 
 const LINKS = ['wifi', 'usb'] as const;
 export type Link = (typeof LINKS)[number];

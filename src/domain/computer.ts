@@ -1,5 +1,5 @@
 import { hostOsSchema, sourceRefSchema } from '@nibwire/protocol';
-import { z } from 'zod';
+import * as z from 'zod';
 
 import { computerAddressSchema } from './address';
 

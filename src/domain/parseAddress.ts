@@ -1,5 +1,5 @@
 import { DEFAULT_PORT } from '@nibwire/protocol';
-import { z } from 'zod';
+import * as z from 'zod';
 
 import type { ComputerAddress } from './address';
 

@@ -1,5 +1,5 @@
 import { keyCodeSchema, type HostOs, type ModifierKey } from '@nibwire/protocol';
-import { z } from 'zod';
+import * as z from 'zod';
 
 export const SHORTCUT_MODES = ['tap', 'hold'] as const;
 

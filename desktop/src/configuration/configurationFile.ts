@@ -3,7 +3,7 @@ import { dirname } from 'node:path';
 
 import { PAIR_KEY_BYTE_COUNT } from '@nibwire/protocol';
 import writeFileAtomic from 'write-file-atomic';
-import { z } from 'zod';
+import * as z from 'zod';
 
 import { StartupError } from '../StartupError';
 

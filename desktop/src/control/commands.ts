@@ -1,5 +1,5 @@
 import { permissionSchema } from '@nibwire/protocol';
-import { z } from 'zod';
+import * as z from 'zod';
 
 import type { Companion } from '../types';
 

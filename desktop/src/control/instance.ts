@@ -2,7 +2,7 @@ import { readFile, rm } from 'node:fs/promises';
 import path from 'node:path';
 
 import writeFileAtomic from 'write-file-atomic';
-import { z } from 'zod';
+import * as z from 'zod';
 
 import { callControlApi, formatPageUrl } from './controlClient';
 import { isProcessRunning } from './isProcessRunning';

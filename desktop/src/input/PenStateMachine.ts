@@ -93,7 +93,8 @@ export class PenStateMachine {
 
   private emitEvent(action: PenEvent['action'], pose: PenPose, pressure = 0): void {
     this.pose = pose;
-    this.device.injectPenEvent({ ...pose, action, pressure });
+    // With the spread first, Node 20 creates hidden classes for every event, and its heap grows.
+    this.device.injectPenEvent({ action, pressure, ...pose });
   }
 }
 

@@ -4,7 +4,7 @@ import {
   type ConnectionAuth,
   type Refusal,
 } from '@nibwire/protocol';
-import { z } from 'zod';
+import * as z from 'zod';
 
 const commonFieldsSchema = z.object({ protocolVersion: z.int(), hostId: z.string().optional() });
 

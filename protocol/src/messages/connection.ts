@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 
 /** Socket.IO's `auth` value. Every protocol version has `hostId` and `protocolVersion`. */
 export const connectionAuthSchema = z.discriminatedUnion('purpose', [

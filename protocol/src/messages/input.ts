@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 
 import { MAX_SAMPLE_COUNT, MAX_TEXT_LENGTH } from '../constants';
 import { keyCodeSchema } from '../keyCodes';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 
 import { peerNameSchema } from '../hostInfo';
 import { emptyPayloadSchema } from './fields';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 
 import { MAX_VIEWPORT_SIDE_PX } from '../constants';
 import { fractionSchema, sourceRevisionSchema, timestampSchema } from './fields';

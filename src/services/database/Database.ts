@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 
 import type { SqlConnection, SqlValue } from '../types';
 import { MIGRATIONS } from './migrations';
