@@ -3,7 +3,7 @@ import { FlowController } from './FlowController';
 const EMPTY_MESSAGE_BYTE_COUNT = 300;
 
 /** Sends frames of 25 ms at the paced rate, each after an empty message. Reports on seconds 3 to 6. */
-function simulateLink({ getCapacity, roundTripMs, getJitterMs = () => 0 }) {
+function simulateLink({ getCapacity, roundTripMs, getJitterMs = () => 0, otherBytesPerMs = 0 }) {
   const controller = new FlowController();
   const acknowledgements = [];
   let frameId = 0;
@@ -14,6 +14,7 @@ function simulateLink({ getCapacity, roundTripMs, getJitterMs = () => 0 }) {
     while (acknowledgements[0]?.dueAtMs <= nowMs) {
       controller.recordAcknowledgement(acknowledgements.shift().frameId, nowMs);
     }
+    linkFreeAtMs = Math.max(linkFreeAtMs, nowMs) + otherBytesPerMs / getCapacity(nowMs);
     if (controller.getSendDelayMs(nowMs) > 0) continue;
     const frameByteCount = controller.getBytesPerMs() * 25;
     if (nowMs >= 3_000) {
@@ -22,7 +23,7 @@ function simulateLink({ getCapacity, roundTripMs, getJitterMs = () => 0 }) {
     }
     for (const byteCount of [EMPTY_MESSAGE_BYTE_COUNT, frameByteCount]) {
       controller.recordMessage(frameId, byteCount, nowMs);
-      linkFreeAtMs = Math.max(linkFreeAtMs, nowMs) + byteCount / getCapacity(nowMs);
+      linkFreeAtMs += byteCount / getCapacity(nowMs);
       acknowledgements.push({ frameId, dueAtMs: linkFreeAtMs + roundTripMs + getJitterMs(nowMs) });
     }
     frameId++;
@@ -79,6 +80,21 @@ it('keeps the queue short when a busy device acknowledges the first messages lat
   const link = { ...SLOW_LINK, getJitterMs: (nowMs) => (nowMs < 500 ? 50 : 0) };
 
   expect(simulateLink(link).maxQueueDelayMs).toBeLessThan(30);
+});
+
+it('queues less than 50 ms beside 2 Mbit/s of other traffic', () => {
+  expect(simulateLink({ ...SLOW_LINK, otherBytesPerMs: 250 }).maxQueueDelayMs).toBeLessThan(50);
+});
+
+it('keeps its rate when a small frame is acknowledged late', () => {
+  const controller = new FlowController();
+  for (const frameId of [0, 1, 2]) controller.recordMessage(frameId, 900, frameId);
+
+  controller.recordAcknowledgement(0, 4);
+  controller.recordAcknowledgement(1, 20);
+  controller.recordAcknowledgement(2, 60);
+
+  expect(controller.getBytesPerMs()).toBe(1_900);
 });
 
 it('waits for an acknowledgement when a window of bytes is unacknowledged', () => {

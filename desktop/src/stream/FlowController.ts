@@ -24,7 +24,7 @@ export class FlowController {
   private unacknowledgedByteCount = 0;
   private readonly roundTripsMs: number[] = [];
   private minRoundTripMs = 0;
-  private lastAcknowledgement: { frameId: number; receivedAtMs: number } | null = null;
+  private lastAcknowledgement = { frameId: -1, receivedAtMs: -Infinity };
   private sampledByteCount = 0;
   private sampledDurationMs = 0;
   /** When everything sent so far has left at the paced rate. */
@@ -56,10 +56,15 @@ export class FlowController {
     this.unacknowledgedMessages.shift();
     this.unacknowledgedByteCount -= message.byteCount;
 
-    // A frame's messages leave together, so the interval between two of their acknowledgements is
-    // what the link and the device took for the later one, whatever the round trip.
-    if (this.lastAcknowledgement?.frameId === frameId) {
-      this.recordCapacity(message.byteCount, nowMs - this.lastAcknowledgement.receivedAtMs);
+    // When a message follows another through the link, the interval between their
+    // acknowledgements is what the link and the device took for it, whatever the round trip.
+    const previous = this.lastAcknowledgement;
+    const isFirstOfFrame = previous.frameId !== frameId;
+    const isLastOfFrame = this.unacknowledgedMessages[0]?.frameId !== frameId;
+    const wasQueued = message.sentAtMs + this.minRoundTripMs < previous.receivedAtMs;
+    // Other traffic shows as a wait between frames. A frame of one message is too small to time.
+    if (!isFirstOfFrame || (wasQueued && !isLastOfFrame)) {
+      this.recordCapacity(message.byteCount, nowMs - previous.receivedAtMs);
     } else {
       this.recordRoundTrip(nowMs - message.sentAtMs);
     }

@@ -82,9 +82,8 @@ class WorkerFrameStream implements FrameStream {
   acknowledgeMessage(frameId: number, receivedAtMs: number): void {
     if (!this.session?.unacknowledgedCount) return;
     this.session.unacknowledgedCount--;
-    const receivedAtEpochMs = performance.timeOrigin + receivedAtMs;
     if (this.session.obsoleteAcknowledgementCount > 0) this.session.obsoleteAcknowledgementCount--;
-    else this.postCommand({ type: 'acknowledgeMessage', frameId, receivedAtEpochMs });
+    else this.postCommand({ type: 'acknowledgeMessage', frameId, receivedAtMs });
   }
 
   /** The worker exits by itself: terminating it during an encoding can abort the process. */

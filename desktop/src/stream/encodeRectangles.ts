@@ -18,6 +18,7 @@ export function encodeRectangles(
     const data = await (format.encoding === 'png'
       ? encodePng(picture.readPixels(bounds))
       : encodeJpeg(picture.readApproximatePixels(bounds, format.scale), format.quality));
+    // In Node 20, `{ ...bounds, data }` creates new hidden classes on every call.
     const { x, y, width, height } = bounds;
     return { x, y, width, height, encoding: format.encoding, data };
   });

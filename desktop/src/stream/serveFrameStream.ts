@@ -29,10 +29,8 @@ export function serveFrameStream(stream: FrameStream): void {
         return stream.setPenActivity(command.activity);
       case 'notifyInput':
         return stream.notifyInput();
-      case 'acknowledgeMessage': {
-        const receivedAtMs = command.receivedAtEpochMs - performance.timeOrigin;
-        return stream.acknowledgeMessage(command.frameId, receivedAtMs);
-      }
+      case 'acknowledgeMessage':
+        return stream.acknowledgeMessage(command.frameId, command.receivedAtMs);
       case 'close':
         stream.endSession();
         return port.close();

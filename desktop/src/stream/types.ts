@@ -41,7 +41,10 @@ export interface FrameStream {
   setPenActivity(activity: PenActivity): void;
   /** A key, text or gesture was injected, so any part of the source may change soon. */
   notifyInput(): void;
-  /** Acknowledges the oldest unacknowledged message. `receivedAtMs` is from `performance.now`. */
+  /**
+   * Acknowledges the oldest unacknowledged message. The caller reads `receivedAtMs` from
+   * `performance.now`, because a capture can block the stream's thread for milliseconds.
+   */
   acknowledgeMessage(frameId: number, receivedAtMs: number): void;
   close(): Promise<void>;
 }

@@ -10,7 +10,7 @@ export type WorkerCommand =
   | { type: 'setViewport'; viewport: Viewport }
   | { type: 'setPenActivity'; activity: PenActivity }
   | { type: 'notifyInput' }
-  | { type: 'acknowledgeMessage'; frameId: number; receivedAtEpochMs: number }
+  | { type: 'acknowledgeMessage'; frameId: number; receivedAtMs: number }
   | { type: 'close' };
 
 /** A call of `FrameStreamListener`, from the worker to the main thread. */
