@@ -3,6 +3,7 @@ import { expect } from '@playwright/test';
 
 import { releaseModifiers } from '../../../desktop/src/input/releaseModifiers';
 import type { Platform } from '../../../desktop/src/platform/types';
+import type { XorgDesktop } from '../../../dev/xorg/XorgDesktop';
 import { EventWindow } from './support/EventWindow';
 import { test } from './support/platformFixtures';
 
@@ -78,18 +79,32 @@ for (const [layout, text] of TEXT_CASES) {
   });
 }
 
-test('text is typed when the XTest keyboard has its own layout', async ({ desktop, platform }) => {
+test.describe('when only the XTest keyboard has the us layout', () => {
   // The `eventWindow` fixture sends a key, after which the core keyboard has the XTest keymap.
-  const eventWindow = await EventWindow.open(desktop, 'Events');
-  const deviceId = await desktop.runCommand('xinput', [
-    'list',
-    '--id-only',
-    'Virtual core XTEST keyboard',
-  ]);
-  await desktop.runCommand('setxkbmap', ['de']);
-  await desktop.runCommand('setxkbmap', ['-device', deviceId, 'us']);
-  platform.keyboard.typeText('lazy-1');
-  await expect.poll(() => eventWindow.getTypedText()).toBe('lazy-1');
+  async function openEventWindow(desktop: XorgDesktop, coreLayout: string) {
+    const eventWindow = await EventWindow.open(desktop, 'Events');
+    const deviceId = await desktop.runCommand('xinput', [
+      'list',
+      '--id-only',
+      'Virtual core XTEST keyboard',
+    ]);
+    await desktop.runCommand('setxkbmap', ['-rules', 'evdev', coreLayout]);
+    await desktop.runCommand('setxkbmap', ['-rules', 'evdev', '-device', deviceId, 'us']);
+    return eventWindow;
+  }
+
+  test('text is typed', async ({ desktop, platform }) => {
+    const eventWindow = await openEventWindow(desktop, 'de');
+    platform.keyboard.typeText('lazy-1');
+    await expect.poll(() => eventWindow.getTypedText()).toBe('lazy-1');
+  });
+
+  test('keycode 97, the slash of the br layout, is not rebound', async ({ desktop, platform }) => {
+    const eventWindow = await openEventWindow(desktop, 'br');
+    platform.keyboard.typeText('çãõé');
+    await expect.poll(() => eventWindow.listKeycodes()).toHaveLength(4);
+    expect(eventWindow.listKeycodes()).not.toContain(97);
+  });
 });
 
 test('text keeps its letter case while Caps Lock is on', async ({

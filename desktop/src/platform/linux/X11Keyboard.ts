@@ -3,6 +3,7 @@ import type { KeyCode } from '@nibwire/protocol';
 import type { Keyboard } from '../types';
 import { getKeyKeysym, getTextKeysyms, NO_SYMBOL } from './keysyms';
 import { listInputDevices } from './listInputDevices';
+import { listSpareKeycodes } from './listSpareKeycodes';
 import { CAPS_LOCK_MASK, readLayout, XKB_USE_CORE_KEYBOARD, type Layout } from './readLayout';
 import type { XConnection } from './XConnection';
 import { XTestFakeKeyEvent } from './xExtensions';
@@ -27,6 +28,8 @@ export class X11Keyboard implements Keyboard {
   private readonly pressedChords = new Map<number, number[]>();
   private readonly boundKeycodes = new Set<number>();
   private readonly deviceId: number;
+  /** null until the current pass over the queue needs one. */
+  private spareKeycodes: number[] | null = null;
   private unbindTimer: NodeJS.Timeout | undefined;
 
   constructor(private readonly connection: XConnection) {
@@ -59,6 +62,7 @@ export class X11Keyboard implements Keyboard {
 
   private processQueue(): void {
     const layout = readLayout(this.connection.display, this.deviceId);
+    this.spareKeycodes = null;
     while (this.queue[0] && this.tryOperation(this.queue[0], layout)) this.queue.shift();
     // The pen reaches the server through a driver, and must not overtake a key that modifies it.
     this.connection.synchronize();
@@ -110,11 +114,11 @@ export class X11Keyboard implements Keyboard {
   }
 
   private bindKeysym(keysym: number, layout: Layout): number[] | undefined {
-    const [keycode] = layout.spareKeycodes;
+    this.spareKeycodes ??= listSpareKeycodes(this.connection.display);
+    const keycode = this.spareKeycodes.shift();
     if (keycode === undefined) return undefined;
     this.mapKeycode(keycode, keysym);
     this.boundKeycodes.add(keycode);
-    layout.spareKeycodes.delete(keycode);
     layout.chords.set(keysym, [keycode]);
     return [keycode];
   }

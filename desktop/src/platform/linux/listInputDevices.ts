@@ -18,6 +18,7 @@ const XIDeviceInfo = koffi.struct({
 interface DeviceInfo {
   deviceid: number;
   name: string;
+  use: number;
 }
 
 export function listInputDevices(display: Pointer): DeviceInfo[] {

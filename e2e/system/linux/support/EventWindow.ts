@@ -46,6 +46,10 @@ export class EventWindow {
       });
   }
 
+  listKeycodes() {
+    return this.listEvents('KeyPress').map((event) => Number(event.match(/keycode (\d+)/)?.[1]));
+  }
+
   getTypedText() {
     return this.listEvents('KeyPress')
       .map((event) => event.match(/XLookupString gives \d+ bytes: \((.*?)\)/)?.[1] ?? '')
