@@ -23,7 +23,8 @@ export async function withStartupLock<Result>(
   try {
     return await run();
   } finally {
-    await rm(lockPath, { force: true });
+    // On Windows a virus scanner can hold the file open. A lock that stays behind expires.
+    await rm(lockPath, { force: true }).catch(() => undefined);
   }
 }
 
