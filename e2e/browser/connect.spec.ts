@@ -56,6 +56,19 @@ test.describe('a saved computer', () => {
     await expect(app.getComputerCard('Studio PC')).toContainText('Offline');
   });
 
+  test('is offline when another computer has its address', async ({
+    app,
+    computer,
+    startComputer,
+  }) => {
+    await computer.close();
+    await startComputer({ name: 'Office PC', port: computer.companion.port });
+
+    await app.restart();
+
+    await expect(app.getComputerCard('Studio PC')).toContainText('Offline');
+  });
+
   test('has the offline banner in place of Nearby without a network', async ({
     app,
     computer,

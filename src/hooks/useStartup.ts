@@ -21,7 +21,7 @@ interface Startup {
  * Android recreates the activity for a new font size, display size or language, which mounts the
  * app again in the same JavaScript runtime. The stores, and with them the session, outlive that.
  */
-let stores: Stores | null = null;
+let storesPromise: Promise<Stores> | null = null;
 
 /** Loads the fonts and the saved data, then hides the splash screen. */
 export function useStartup(services: DeviceServices): Startup {
@@ -42,9 +42,10 @@ export function useStartup(services: DeviceServices): Startup {
 async function loadStores(services: DeviceServices): Promise<StartupResult> {
   await i18n.changeLanguage(getLocales()[0].languageTag);
   try {
-    stores ??= await createStores(services);
-    return { stores };
+    storesPromise ??= createStores(services);
+    return { stores: await storesPromise };
   } catch (error) {
+    storesPromise = null;
     console.warn('opening the database failed', error);
     return { failure: error instanceof NewerDatabaseError ? 'databaseNewer' : 'databaseFailed' };
   }
