@@ -72,5 +72,8 @@ export class PenSampler {
 }
 
 function createSample(phase: PenPhase, reading: PenReading, bounds: Rectangle): PenSample {
-  return { ...reading, ...normalizePoint(bounds, reading), phase };
+  // This runs for every sample, and an interpreter copies named fields faster than a spread.
+  const { tool, pressure, tiltX, tiltY, buttons, timestamp } = reading;
+  const { x, y } = normalizePoint(bounds, reading);
+  return { phase, tool, x, y, pressure, tiltX, tiltY, buttons, timestamp };
 }

@@ -58,12 +58,14 @@ export class StylusTracker {
     { hasPressure, hasTilt }: PointerCapabilities,
   ): PenReading {
     const settings = this.context.getSettings();
+    const { tiltX, tiltY } = hasTilt && settings.tiltEnabled ? computeTilt(sample) : NO_TILT;
     return {
       tool: this.tool,
       x: sample.x,
       y: sample.y,
       pressure: hasPressure ? applyPressureCurve(sample.pressure, settings) : CONSTANT_PRESSURE,
-      ...(hasTilt && settings.tiltEnabled ? computeTilt(sample) : NO_TILT),
+      tiltX,
+      tiltY,
       buttons: this.buttons.isActionActive('rightClick') ? RIGHT_CLICK_BUTTON : 0,
       timestamp: sample.timestamp,
     };

@@ -48,7 +48,9 @@ export function isOnlyFinger(fingers: PointerUpdate[], phase: PointerPhase): boo
 export function listPointerUpdates(event: RawPointerEvent): PointerUpdate[] {
   return event.pointers.flatMap((pointer, index) => {
     const actionPhase = (isStylus(pointer) ? STYLUS_PHASES : CONTACT_PHASES)[event.action];
-    return actionPhase ? { ...pointer, phase: getPointerPhase(event, actionPhase, index) } : [];
+    if (!actionPhase) return [];
+    const { id, toolType, current, history } = pointer;
+    return { id, toolType, current, history, phase: getPointerPhase(event, actionPhase, index) };
   });
 }
 

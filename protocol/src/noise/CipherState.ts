@@ -5,6 +5,9 @@ const NONCE_BYTE_COUNT = 12;
 /** A key and its message counter (Noise specification, section 5.1). */
 export class CipherState {
   private messageCount = 0;
+  /** 32 zero bits, then the counter as a little-endian 64-bit integer. Each message rewrites it. */
+  private readonly nonce = new Uint8Array(NONCE_BYTE_COUNT);
+  private readonly nonceView = new DataView(this.nonce.buffer);
 
   constructor(
     private readonly crypto: CryptoProvider,
@@ -20,12 +23,9 @@ export class CipherState {
   }
 
   private takeNextParameters(associatedData: Uint8Array): CipherParameters {
-    // 32 zero bits, then the counter as a little-endian 64-bit integer.
-    const nonce = new Uint8Array(NONCE_BYTE_COUNT);
-    const view = new DataView(nonce.buffer);
-    view.setUint32(4, this.messageCount % 2 ** 32, true);
-    view.setUint32(8, Math.floor(this.messageCount / 2 ** 32), true);
+    this.nonceView.setUint32(4, this.messageCount % 2 ** 32, true);
+    this.nonceView.setUint32(8, Math.floor(this.messageCount / 2 ** 32), true);
     this.messageCount += 1;
-    return { key: this.key, nonce, associatedData };
+    return { key: this.key, nonce: this.nonce, associatedData };
   }
 }
